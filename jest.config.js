@@ -1,0 +1,41 @@
+process.env.TZ = 'America/New_York';
+
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/server/', '<rootDir>/dev/dist/', '<rootDir>/dist/'];
+const DEVICE_TESTS = '<rootDir>/lib/device/**/*.test.ts';
+
+/** Pure logic and store actions, on plain Node. */
+const logicProject = {
+  displayName: 'logic',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/lib/device/'],
+  testEnvironment: '<rootDir>/tests/support/time-zone-environment.js',
+  transform: { '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+  transformIgnorePatterns: ['/node_modules/(?!(@noble|@exodus|expo/virtual)/)'],
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+};
+
+/** Components, device adapters and the whole app, on one platform's React Native. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx', DEVICE_TESTS],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup-native.ts'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transformIgnorePatterns: [
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@noble|@exodus|@shopify/flash-list|nativewind))',
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/empty-module.js', ...moduleNameMapper },
+    modulePathIgnorePatterns,
+  };
+}
+
+module.exports = {
+  // A cold run compiles React Native inside the first test.
+  testTimeout: 180_000,
+  projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
+};
