@@ -1,0 +1,5 @@
+import type { Entitlement } from '@/lib/domain/settings';
+
+export interface Billing {
+  getEntitlement(): Promise<Entitlement | undefined>;
+}

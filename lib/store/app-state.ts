@@ -1,0 +1,18 @@
+import type { Dataset } from '@/lib/domain/dataset';
+import { hasPremium } from '@/lib/domain/entitlement';
+import type { DeviceLocale } from '@/lib/services/system';
+
+export interface AppState {
+  /** `new` is a fresh install, until the first commit. After `failed`, `dataset` is empty and commits are refused. */
+  loadStatus: 'loading' | 'new' | 'ready' | 'failed';
+  dataset: Dataset;
+  /** Decides what is masked. It changes before, and regardless of, the write of `settings.discreet`. */
+  isDiscreet: boolean;
+  /** Updated each minute and on return to the foreground. */
+  now: Date;
+  deviceLocale: DeviceLocale;
+}
+
+export function selectIsPremium({ dataset, now }: AppState): boolean {
+  return hasPremium(dataset.device.entitlement, now);
+}
