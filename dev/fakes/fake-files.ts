@@ -1,9 +1,9 @@
-import type { Files, PickedFile } from '@/lib/services/files';
+import type { Files, PickedFile, SharedFile } from '@/lib/services/files';
 
 export interface FakeFiles extends Files {
   /** The file that the user picks next. Undefined cancels the picker. */
   nextPickedFile: PickedFile | undefined;
-  sharedFiles: PickedFile[];
+  sharedFiles: SharedFile[];
 }
 
 export function createFakeFiles(): FakeFiles {
