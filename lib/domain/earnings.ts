@@ -1,0 +1,57 @@
+import type { EarningKind } from '@/constants/record-kinds';
+
+import { createIndex } from './collection';
+import type { Dataset } from './dataset';
+import { type DateRange, getMonth, isDateInRange, listMonths } from './dates';
+import { sumAmounts, toHundredths } from './money';
+import type { EarningEntry } from './records';
+
+/** Totals are in hundredths. */
+export interface EarningDay {
+  date: string;
+  total: number;
+  entries: EarningEntry[];
+}
+
+const listByMonth = createIndex((entry: EarningEntry) => getMonth(entry.date));
+
+/** Returns the entries in no particular order. */
+export function listMonthEntries({ earnings }: Pick<Dataset, 'earnings'>, month: string): EarningEntry[] {
+  return listByMonth(earnings, month);
+}
+
+function getSortKey(entry: EarningEntry): string {
+  return entry.date + entry.createdAt + entry.id;
+}
+
+/** Orders entries by date, then by when they were logged. */
+export function sortEntries(entries: readonly EarningEntry[]): EarningEntry[] {
+  return [...entries].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+}
+
+/** Lists the entries dated in `range`, oldest first. */
+export function listEntries(dataset: Pick<Dataset, 'earnings'>, range: DateRange): EarningEntry[] {
+  const monthEntries = listMonths(range).flatMap((month) => listMonthEntries(dataset, month));
+  return sortEntries(monthEntries.filter((entry) => isDateInRange(entry.date, range)));
+}
+
+/** Returns the days and each day's entries newest first. */
+export function groupEntriesByDay(entries: readonly EarningEntry[]): EarningDay[] {
+  const entriesByDate = new Map<string, EarningEntry[]>();
+  for (const entry of sortEntries(entries).reverse()) {
+    const dayEntries = entriesByDate.get(entry.date);
+    if (dayEntries) dayEntries.push(entry);
+    else entriesByDate.set(entry.date, [entry]);
+  }
+  return Array.from(entriesByDate, ([date, dayEntries]) => ({
+    date,
+    total: sumAmounts(dayEntries),
+    entries: dayEntries,
+  }));
+}
+
+export function sumByKind(entries: readonly EarningEntry[]): Record<EarningKind, number> {
+  const totals = { sales: 0, tip: 0, commission: 0 };
+  for (const entry of entries) totals[entry.kind] += toHundredths(entry.amount);
+  return totals;
+}
