@@ -1,0 +1,115 @@
+import { type Collection, memoizeByIdentity, type Shard } from './collection';
+import { listMemos } from './memos';
+import type { Client, Memo } from './records';
+import { normalizeSearchText } from './search-text';
+
+export interface NoteMatch {
+  kind: 'drink' | 'topic' | 'memo';
+  /** The note on one line, starting shortly before the match. */
+  excerpt: string;
+}
+
+const EXCERPT_LEAD_LENGTH = 10;
+
+/** Normalized text has no line break, so a term never matches across two joined values. */
+const SEPARATOR = '\n';
+
+function joinNormalized(texts: string[]): string {
+  return texts.map(normalizeSearchText).join(SEPARATOR);
+}
+
+const getNameText = memoizeByIdentity((client: Client) =>
+  joinNormalized([client.name, client.phoneticName ?? '']),
+);
+const getProfileText = memoizeByIdentity(
+  (client: Client) => getNameText(client) + SEPARATOR + joinNormalized([...client.drinks, ...client.topics]),
+);
+const getMemoText = memoizeByIdentity((memo: Memo) => normalizeSearchText(memo.text));
+
+const getMemoTextByClientId = memoizeByIdentity((memos: Collection<Memo>) => {
+  const textByClientId = new Map<string, string>();
+  for (const shard of memos) {
+    for (const memo of shard) {
+      const previousText = textByClientId.get(memo.clientId) ?? '';
+      textByClientId.set(memo.clientId, previousText + SEPARATOR + getMemoText(memo));
+    }
+  }
+  return textByClientId;
+});
+
+const indexClientShard = memoizeByIdentity((shard: Shard<Client>) => shard.forEach(getProfileText));
+const indexMemoShard = memoizeByIdentity((shard: Shard<Memo>) => shard.forEach(getMemoText));
+
+/**
+ * Lists short steps that fill the caches of `searchClients`, so that a caller can spread the work over idle
+ * time. A search gives the same result whether or not they have run.
+ */
+export function listSearchIndexSteps(clients: Collection<Client>, memos: Collection<Memo>): (() => void)[] {
+  return [
+    ...clients.map((shard) => () => indexClientShard(shard)),
+    ...memos.map((shard) => () => indexMemoShard(shard)),
+    () => getMemoTextByClientId(memos),
+  ];
+}
+
+/**
+ * Keeps the clients whose name, phonetic name, drinks, topics and memos together contain every one of the
+ * normalized `terms`. Clients that match by name alone come first; otherwise the order is kept.
+ */
+export function searchClients(
+  clients: readonly Client[],
+  memos: Collection<Memo>,
+  terms: readonly string[],
+): readonly Client[] {
+  if (terms.length === 0) return clients;
+  const memoTextByClientId = getMemoTextByClientId(memos);
+  const nameMatches: Client[] = [];
+  const noteMatches: Client[] = [];
+  for (const client of clients) {
+    const nameText = getNameText(client);
+    const profileText = getProfileText(client);
+    const memoText = memoTextByClientId.get(client.id) ?? '';
+    if (terms.every((term) => nameText.includes(term))) nameMatches.push(client);
+    else if (terms.every((term) => profileText.includes(term) || memoText.includes(term)))
+      noteMatches.push(client);
+  }
+  return nameMatches.concat(noteMatches);
+}
+
+/** Normalization changes lengths, so a binary search finds the last offset after which `term` still occurs. */
+function findMatchOffset(characters: string[], term: string): number {
+  let low = 0;
+  let high = characters.length;
+  while (high - low > 1) {
+    const middle = Math.floor((low + high) / 2);
+    if (normalizeSearchText(characters.slice(middle).join('')).includes(term)) low = middle;
+    else high = middle;
+  }
+  return low;
+}
+
+function createExcerpt(text: string, term: string): string {
+  const line = text.replace(/\s+/g, ' ');
+  if (normalizeSearchText(line).indexOf(term) <= 2 * EXCERPT_LEAD_LENGTH) return line;
+  const characters = Array.from(line);
+  const startIndex = Math.max(0, findMatchOffset(characters, term) - EXCERPT_LEAD_LENGTH);
+  return `…${characters.slice(startIndex).join('').trimStart()}`;
+}
+
+/** Returns the note that explains why `client` matches `terms`, or undefined when the name explains it. */
+export function findNoteMatch(
+  client: Client,
+  memos: Collection<Memo>,
+  terms: readonly string[],
+): NoteMatch | undefined {
+  const term = terms.find((other) => !getNameText(client).includes(other));
+  if (term === undefined) return undefined;
+  const hasTerm = (text: string): boolean => normalizeSearchText(text).includes(term);
+
+  const drink = client.drinks.find(hasTerm);
+  if (drink) return { kind: 'drink', excerpt: createExcerpt(drink, term) };
+  const topic = client.topics.find(hasTerm);
+  if (topic) return { kind: 'topic', excerpt: createExcerpt(topic, term) };
+  const memo = listMemos(memos, client.id).find((other) => getMemoText(other).includes(term));
+  return memo && { kind: 'memo', excerpt: createExcerpt(memo.text, term) };
+}
