@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { DEDUCTION_KINDS } from '@/constants/record-kinds';
+
+import { createAmountInputSchema } from './amount-input';
+import { createIndex } from './collection';
+import type { Dataset } from './dataset';
+import { type DateRange, getMonth, isDateInRange, listMonths } from './dates';
+import { dateSchema, idSchema, noteSchema } from './field-schemas';
+import type { DecimalSeparator } from './money';
+import type { Deduction } from './records';
+
+export type DeductionValues = Omit<Deduction, 'id'>;
+
+const listByMonth = createIndex((deduction: Deduction) => getMonth(deduction.date));
+
+/** Lists the deductions dated in `range`, newest first. */
+export function listDeductions({ deductions }: Dataset, range: DateRange): Deduction[] {
+  return listMonths(range)
+    .flatMap((month) => listByMonth(deductions, month))
+    .filter((deduction) => isDateInRange(deduction.date, range))
+    .sort((first, second) => (first.date + first.id > second.date + second.id ? -1 : 1));
+}
+
+/** The input `amount` is typed text, and the output a stored amount. */
+export function createDeductionFormSchema(
+  decimalSeparator: DecimalSeparator,
+): z.ZodType<DeductionValues, DeductionValues> {
+  return z.object({
+    date: dateSchema,
+    kind: z.enum(DEDUCTION_KINDS),
+    amount: createAmountInputSchema(decimalSeparator),
+    venueId: idSchema.optional(),
+    note: noteSchema,
+  });
+}
