@@ -8,6 +8,9 @@ export interface FakeNotifier extends Notifier {
   permissionAnswer: NotificationPermission;
   pending: Map<string, NotificationItem>;
   delivered: NotificationItem[];
+  /** Ids that `schedule` rejects. */
+  refusedIds: Set<string>;
+  scheduleCallCount: number;
   fire(id: string): void;
   tap(id: string): void;
 }
@@ -19,6 +22,8 @@ export function createFakeNotifier(): FakeNotifier {
     permissionAnswer: 'granted',
     pending: new Map(),
     delivered: [],
+    refusedIds: new Set(),
+    scheduleCallCount: 0,
     fire(id) {
       const item = notifier.pending.get(id);
       if (!item) throw new Error(`No pending notification has id ${id}`);
@@ -27,6 +32,8 @@ export function createFakeNotifier(): FakeNotifier {
     },
     tap: taps.emit,
     async schedule(item) {
+      notifier.scheduleCallCount += 1;
+      if (notifier.refusedIds.has(item.id)) throw new Error(`Simulated refusal of notification ${item.id}`);
       if (notifier.permission === 'granted') notifier.pending.set(item.id, item);
     },
     cancel: async (id) => void notifier.pending.delete(id),

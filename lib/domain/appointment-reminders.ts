@@ -12,6 +12,7 @@ import {
 } from './dates';
 import { expandAppointment, type Occurrence } from './occurrences';
 import type { Appointment } from './records';
+import { sortByKey } from './sort-by-key';
 
 export interface AppointmentReminder {
   kind: 'appointment';
@@ -29,9 +30,10 @@ function getSortKey({ repeatRuleId, startAt }: Appointment): string {
 
 /** Series come first, then the latest start, so that a search stops at the first past appointment. */
 const sortAppointmentsWithReminder = memoizeByIdentity((shard: Shard<Appointment>) =>
-  shard
-    .filter(({ reminderMinutes, status }) => reminderMinutes !== undefined && status === 'planned')
-    .sort((first, second) => (getSortKey(first) > getSortKey(second) ? -1 : 1)),
+  sortByKey(
+    shard.filter(({ reminderMinutes, status }) => reminderMinutes !== undefined && status === 'planned'),
+    getSortKey,
+  ).reverse(),
 );
 
 function listCandidates({ appointments }: Dataset, today: string): Appointment[] {

@@ -9,6 +9,7 @@ import { type DateRange, getMonth, isDateInRange, listMonths } from './dates';
 import { dateSchema, idSchema, noteSchema } from './field-schemas';
 import type { DecimalSeparator } from './money';
 import type { Deduction } from './records';
+import { sortByKey } from './sort-by-key';
 
 export type DeductionValues = Omit<Deduction, 'id'>;
 
@@ -16,10 +17,10 @@ const listByMonth = createIndex((deduction: Deduction) => getMonth(deduction.dat
 
 /** Lists the deductions dated in `range`, newest first. */
 export function listDeductions({ deductions }: Dataset, range: DateRange): Deduction[] {
-  return listMonths(range)
+  const rangeDeductions = listMonths(range)
     .flatMap((month) => listByMonth(deductions, month))
-    .filter((deduction) => isDateInRange(deduction.date, range))
-    .sort((first, second) => (first.date + first.id > second.date + second.id ? -1 : 1));
+    .filter((deduction) => isDateInRange(deduction.date, range));
+  return sortByKey(rangeDeductions, ({ date, id }) => date + id).reverse();
 }
 
 /** The input `amount` is typed text, and the output a stored amount. */

@@ -1,12 +1,11 @@
 import type { Venue } from './records';
+import { sortByKey } from './sort-by-key';
 
 export type HourlyRate = NonNullable<Venue['hourlyRates']>[number];
 
 /** Lists the rates of `venue`, the latest effective date first. */
 export function listHourlyRates(venue: Venue | undefined): HourlyRate[] {
-  return [...(venue?.hourlyRates ?? [])].sort((first, second) =>
-    first.effectiveDate > second.effectiveDate ? -1 : 1,
-  );
+  return sortByKey(venue?.hourlyRates ?? [], (rate) => rate.effectiveDate).reverse();
 }
 
 /** Returns the rate in effect on `date`, or undefined before the first one takes effect. */

@@ -5,6 +5,7 @@ import type { Dataset } from './dataset';
 import { addDays, getDatePart, joinDateTime, toLocalDateTime } from './dates';
 import { getNextNoContactReminderAt, getPreviousNoContactReminderAt } from './no-contact-reminders';
 import type { Client } from './records';
+import { sortByKey } from './sort-by-key';
 
 /** iOS holds 64 pending notifications. */
 export const MAX_PENDING_NOTIFICATION_COUNT = 60;
@@ -53,7 +54,9 @@ function listNoContactReminders({ clients, settings }: Dataset, nowAt: string): 
 export function listReminders(dataset: Dataset, now: Date): Reminder[] {
   const nowAt = toLocalDateTime(now);
   const { reminders, endDate } = listAppointmentReminders(dataset, nowAt, MAX_PENDING_NOTIFICATION_COUNT);
-  return [...reminders, ...listBirthdayReminders(dataset, nowAt), ...listNoContactReminders(dataset, nowAt)]
-    .filter(({ fireAt }) => getDatePart(fireAt) <= endDate)
-    .sort((first, second) => Number(first.fireAt > second.fireAt) - Number(first.fireAt < second.fireAt));
+  const clientReminders = [
+    ...listBirthdayReminders(dataset, nowAt),
+    ...listNoContactReminders(dataset, nowAt),
+  ].filter(({ fireAt }) => getDatePart(fireAt) <= endDate);
+  return sortByKey([...reminders, ...clientReminders], ({ fireAt }) => fireAt);
 }

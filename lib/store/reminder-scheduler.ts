@@ -1,0 +1,87 @@
+import { countRecords } from '@/lib/domain/collection';
+import { createNoContactRefillChange } from '@/lib/domain/no-contact-reminders';
+import { planNotifications } from '@/lib/domain/notification-plan';
+import { listReminders } from '@/lib/domain/reminders';
+import type { NotificationItem } from '@/lib/services/notifier';
+
+import type { AppState } from './app-state';
+import type { AppStore } from './app-store';
+import { getNotificationText } from './notification-text';
+import { createPendingNotifications } from './pending-notifications';
+import { createTaskQueue } from './task-queue';
+
+const STATE_INPUTS = ['loadStatus', 'isDiscreet', 'deviceLocale'] as const;
+const DATASET_INPUTS = ['appointments', 'repeatRules', 'clients', 'settings'] as const;
+
+function hasInputChanged(current: AppState, previous: AppState): boolean {
+  return (
+    STATE_INPUTS.some((key) => current[key] !== previous[key]) ||
+    DATASET_INPUTS.some((key) => current.dataset[key] !== previous.dataset[key])
+  );
+}
+
+/** Tells whether a delivered notification may now show too much. Deletion and import change the client count. */
+function requiresDismissal(current: AppState, previous: AppState): boolean {
+  if (previous.loadStatus === 'loading') return false;
+  const isDetailed = ({ dataset }: AppState): boolean => dataset.settings.notificationStyle === 'detailed';
+  return (
+    (current.isDiscreet && !previous.isDiscreet) ||
+    (isDetailed(previous) && !isDetailed(current)) ||
+    countRecords(current.dataset.clients) !== countRecords(previous.dataset.clients)
+  );
+}
+
+function listNotificationItems(state: AppState, now: Date): NotificationItem[] {
+  return planNotifications(listReminders(state.dataset, now), now).map(({ id, fireAt }) => ({
+    id,
+    fireAt,
+    ...getNotificationText(),
+  }));
+}
+
+/**
+ * Keeps the operating system's notifications in step with the store: at launch, on return to the foreground
+ * and after each change that can affect a reminder. Returns the function that stops it.
+ */
+export function startReminderScheduler(store: AppStore): () => void {
+  const { clock, errorLog, lifecycle, notifier } = store.services;
+  const pendingNotifications = createPendingNotifications(store.services);
+  const enqueue = createTaskQueue();
+  let refillTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function refill(): Promise<void> {
+    const isPermitted = (await notifier.getPermissionStatus()) === 'granted';
+    const state = store.state.getState();
+    if (state.loadStatus === 'loading' || state.loadStatus === 'failed') return;
+
+    const now = clock.getNow();
+    await pendingNotifications.submit(isPermitted ? listNotificationItems(state, now) : []);
+    // This commit causes one more refill, which finds nothing to store. The store logs a failed write.
+    await store.commit((dataset) => createNoContactRefillChange(dataset, now));
+  }
+
+  /** The timer lets the save that caused the refill finish first, and merges the changes of one event. */
+  function requestRefill(): void {
+    clearTimeout(refillTimer);
+    refillTimer = setTimeout(() => enqueue(refill).catch(errorLog.record), 0);
+  }
+
+  const unsubscribeFromState = store.state.subscribe((current, previous) => {
+    if (!hasInputChanged(current, previous)) return;
+    if (requiresDismissal(current, previous)) {
+      pendingNotifications.invalidate();
+      notifier.dismissAll().catch(errorLog.record);
+    }
+    requestRefill();
+  });
+  const unsubscribeFromLifecycle = lifecycle.subscribe((lifecycleState) => {
+    if (lifecycleState === 'active') requestRefill();
+  });
+  requestRefill();
+
+  return () => {
+    clearTimeout(refillTimer);
+    unsubscribeFromState();
+    unsubscribeFromLifecycle();
+  };
+}
