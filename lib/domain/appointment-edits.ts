@@ -1,0 +1,157 @@
+import {
+  type AppointmentDraft,
+  createDraftRule,
+  getAppointmentFields,
+  isRepeating,
+} from './appointment-draft';
+import { createLinkUpdates } from './appointment-links';
+import { type Change, type ChangeContext, putRecord, removeRecord } from './change';
+import { findRecord } from './collection';
+import type { Dataset } from './dataset';
+import { addDays, countDaysBetween } from './dates';
+import { findOccurrence, type Occurrence, type OccurrenceKey } from './occurrences';
+import type { Appointment, RepeatRule } from './records';
+import { DAYS_PER_WEEK, findFirstOccurrenceDate } from './recurrence';
+import { isReferenced } from './references';
+import { deleteFollowingOccurrences, detachOccurrence, type SeriesScope } from './series';
+
+interface Edit {
+  dataset: Dataset;
+  occurrence: Occurrence;
+  draft: AppointmentDraft;
+  context: ChangeContext;
+}
+
+/** Keeps the identity of `existing`, if there is one. */
+function createStandalone(
+  draft: AppointmentDraft,
+  context: ChangeContext,
+  existing?: Appointment,
+): Appointment {
+  const updatedAt = context.now.toISOString();
+  const { id = context.createId(), createdAt = updatedAt } = existing ?? {};
+  return { id, ...getAppointmentFields(draft), createdAt, updatedAt };
+}
+
+function putSeries(
+  draft: AppointmentDraft,
+  rule: RepeatRule,
+  context: ChangeContext,
+  existing?: Appointment,
+): Change {
+  if (findFirstOccurrenceDate(rule) === undefined)
+    return existing ? [removeRecord('appointments', existing.id), removeRecord('repeatRules', rule.id)] : [];
+  const appointment = createStandalone(
+    { ...draft, date: rule.startDate, status: 'planned' },
+    context,
+    existing,
+  );
+  return [
+    putRecord('repeatRules', rule),
+    putRecord('appointments', { ...appointment, repeatRuleId: rule.id }),
+  ];
+}
+
+/** Stores a series. A status other than planned belongs to the draft's date alone, which is stored standalone. */
+function putSeriesWithStatus(
+  draft: AppointmentDraft,
+  rule: RepeatRule,
+  context: ChangeContext,
+  existing?: Appointment,
+): Change {
+  if (draft.status === 'planned') return putSeries(draft, rule, context, existing);
+  return [
+    ...putSeries(draft, { ...rule, exceptions: [...rule.exceptions, draft.date] }, context, existing),
+    putRecord('appointments', createStandalone(draft, context)),
+  ];
+}
+
+export function createAddChange(
+  draft: AppointmentDraft,
+  context: ChangeContext,
+  exceptions: string[] = [],
+): Change {
+  if (!isRepeating(draft)) return [putRecord('appointments', createStandalone(draft, context))];
+  return putSeriesWithStatus(
+    draft,
+    { ...createDraftRule(draft, exceptions), id: context.createId() },
+    context,
+  );
+}
+
+function editStandalone({ dataset, occurrence: { appointment }, draft, context }: Edit): Change {
+  const edited = createStandalone(draft, context, appointment);
+  const change = [putRecord('appointments', edited), ...createLinkUpdates(dataset, appointment, edited)];
+  if (!isRepeating(draft)) return change;
+
+  // An appointment with a visit or earnings stays standalone, and its repeats become a separate series.
+  if (isReferenced(dataset, 'appointments', appointment.id)) {
+    return [...change, ...createAddChange({ ...draft, status: 'planned' }, context, [draft.date])];
+  }
+  return putSeriesWithStatus(
+    draft,
+    { ...createDraftRule(draft), id: context.createId() },
+    context,
+    appointment,
+  );
+}
+
+/** When a series with one weekday moves to another, each skipped week stays skipped. */
+function moveExceptions(rule: RepeatRule, exceptions: string[], dayOffset: number): string[] {
+  const weekdayOffset = rule.weekdays.length === 1 ? dayOffset % DAYS_PER_WEEK : 0;
+  return exceptions.map((exception) => addDays(exception, weekdayOffset));
+}
+
+function editThisOccurrence({ dataset, occurrence, draft, context }: Edit): Change {
+  const { appointment, change } = detachOccurrence(dataset, occurrence, context);
+  return [...change, putRecord('appointments', createStandalone(draft, context, appointment))];
+}
+
+function editFollowingOccurrences({ occurrence: { date }, draft, context }: Edit, rule: RepeatRule): Change {
+  const laterExceptions = rule.exceptions.filter((exception) => exception > date);
+  const exceptions = moveExceptions(rule, laterExceptions, countDaysBetween(date, draft.date));
+  return [...deleteFollowingOccurrences(rule, date), ...createAddChange(draft, context, exceptions)];
+}
+
+function editAllOccurrences(
+  { occurrence: { appointment, date }, draft, context }: Edit,
+  rule: RepeatRule,
+): Change {
+  if (!isRepeating(draft)) {
+    return [
+      putRecord('appointments', createStandalone(draft, context, appointment)),
+      removeRecord('repeatRules', rule.id),
+    ];
+  }
+  // A move is measured from the first date of the pattern, so that a longer interval keeps its rhythm.
+  const dayOffset = countDaysBetween(date, draft.date);
+  const firstDate = findFirstOccurrenceDate({ ...rule, exceptions: [] }) ?? rule.startDate;
+  const editedRule = {
+    ...createDraftRule(draft, moveExceptions(rule, rule.exceptions, dayOffset)),
+    id: rule.id,
+    startDate: dayOffset === 0 ? rule.startDate : addDays(firstDate, dayOffset),
+  };
+  return putSeriesWithStatus(draft, editedRule, context, appointment);
+}
+
+const EDIT_OPERATIONS: Record<SeriesScope, (edit: Edit, rule: RepeatRule) => Change> = {
+  this: editThisOccurrence,
+  following: editFollowingOccurrences,
+  all: editAllOccurrences,
+};
+
+/** `scope` applies only to a series. If the occurrence was removed meanwhile, `draft` is saved as a new one. */
+export function createEditChange(
+  dataset: Dataset,
+  key: OccurrenceKey,
+  draft: AppointmentDraft,
+  scope: SeriesScope,
+  context: ChangeContext,
+): Change {
+  const occurrence = findOccurrence(dataset, key);
+  if (!occurrence) return createAddChange(draft, context);
+
+  const edit = { dataset, occurrence, draft, context };
+  const rule = findRecord(dataset.repeatRules, occurrence.appointment.repeatRuleId);
+  return rule ? EDIT_OPERATIONS[scope](edit, rule) : editStandalone(edit);
+}
