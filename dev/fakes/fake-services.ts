@@ -1,5 +1,5 @@
 import type { Services } from '@/lib/services/services';
-import type { ErrorLog, Links } from '@/lib/services/system';
+import type { ErrorLog, Links, ScreenReader } from '@/lib/services/system';
 
 import { createFakeBilling, type FakeBilling } from './fake-billing';
 import { createFakeBiometrics, type FakeBiometrics } from './fake-biometrics';
@@ -8,9 +8,11 @@ import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './fake-key-
 import { createFakeNotifier, type FakeNotifier } from './fake-notifier';
 import { createFakeSecureStorage, type FakeSecureStorage } from './fake-secure-storage';
 import {
+  createFakeBackButton,
   createFakeClock,
   createFakeLifecycle,
   createFakeLocalization,
+  type FakeBackButton,
   type FakeClock,
   type FakeLifecycle,
   type FakeLocalization,
@@ -26,6 +28,8 @@ export interface FakeServices extends Services {
   clock: FakeClock;
   lifecycle: FakeLifecycle;
   localization: FakeLocalization;
+  backButton: FakeBackButton;
+  screenReader: ScreenReader & { announcements: string[]; focusedViews: object[] };
   links: Links & { openedUrls: string[] };
   errorLog: ErrorLog & { errors: unknown[] };
 }
@@ -35,6 +39,8 @@ export function createFakeServices(now: Date): FakeServices {
   const clock = createFakeClock(now);
   const secureStorage = createFakeSecureStorage();
   const openedUrls: string[] = [];
+  const announcements: string[] = [];
+  const focusedViews: object[] = [];
   const errors: unknown[] = [];
   const errorLog = { errors, record: (error: unknown) => void errors.push(error) };
   let idCount = 0;
@@ -53,6 +59,13 @@ export function createFakeServices(now: Date): FakeServices {
     random: {
       createId: () => `id-${String(++idCount).padStart(8, '0')}`,
       createBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
+    },
+    backButton: createFakeBackButton(),
+    screenReader: {
+      announcements,
+      focusedViews,
+      announce: (message) => void announcements.push(message),
+      focus: (view) => void focusedViews.push(view),
     },
     haptics: { play: () => undefined },
     links: {

@@ -1,4 +1,11 @@
-import type { Clock, DeviceLocale, Lifecycle, LifecycleState, Localization } from '@/lib/services/system';
+import type {
+  BackButton,
+  Clock,
+  DeviceLocale,
+  Lifecycle,
+  LifecycleState,
+  Localization,
+} from '@/lib/services/system';
 
 import { createEmitter } from './emitter';
 
@@ -61,4 +68,20 @@ export function createFakeLocalization(): FakeLocalization {
     getLocale: () => localization.locale,
   };
   return localization;
+}
+
+export interface FakeBackButton extends BackButton {
+  /** Returns whether a handler consumed the press. */
+  press(): boolean;
+}
+
+export function createFakeBackButton(): FakeBackButton {
+  const handlers = new Set<() => boolean>();
+  return {
+    press: () => [...handlers].reverse().some((handler) => handler()),
+    subscribe(handler) {
+      handlers.add(handler);
+      return () => void handlers.delete(handler);
+    },
+  };
 }

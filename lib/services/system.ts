@@ -46,6 +46,18 @@ export interface Links {
   openAppSettings(): Promise<void>;
 }
 
+/** Android's Back button or gesture. */
+export interface BackButton {
+  /** The latest handler runs first. One that returns true consumes the press. */
+  subscribe(handler: () => boolean): Unsubscribe;
+}
+
+export interface ScreenReader {
+  announce(message: string): void;
+  /** Moves the screen reader's focus to a mounted host component. */
+  focus(view: object): void;
+}
+
 /** The native window behind the React tree. */
 export interface AppWindow {
   setBackgroundColor(color: string): void;
