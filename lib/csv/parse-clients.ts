@@ -1,0 +1,104 @@
+import { type ImportedClient, importedClientSchema } from '@/lib/domain/client-import';
+
+import { parseList, unescapeCell } from './cell-text';
+import type { ClientField, ColumnIndexes } from './client-headers';
+import { type BirthdayReading, type DateOrder, parseBirthday } from './parse-birthday';
+import { readClientTable, type Row, type TableError } from './read-table';
+
+/** A row that is not imported. `value` is the text of the offending cell. */
+export type RowError = { rowNumber: number; name: string } & (
+  | { code: 'missingName' | 'extraCells' }
+  | { code: 'invalidBirthday' | 'corruptPhoneNumber'; value: string }
+  | { code: 'tooLong'; field: keyof ImportedClient }
+);
+
+export interface ClientCsv {
+  clients: ImportedClient[];
+  /** One `TableError`, with no clients, or one `RowError` for each invalid row. */
+  errors: (TableError | RowError)[];
+  /** The headers of columns that are not imported. */
+  ignoredColumns: string[];
+  /** True when `dateOrder` decided at least one birthday. */
+  hasAmbiguousDates: boolean;
+  /** True when another birthday is valid only against `dateOrder`, which suggests that it is the wrong one. */
+  hasContraryDates: boolean;
+}
+
+type RowResult =
+  | { ok: true; client: ImportedClient; orderUse?: BirthdayReading['orderUse'] }
+  | { ok: false; error: RowError };
+
+/** What people type for a birthday that they do not know. */
+const PLACEHOLDER_PATTERN = /^(?:[-–—−ー－?？]+|#?n\/a|null|none|unknown|不明|なし)$/i;
+/** A spreadsheet saves a long number as `8.19012E+11`, which has lost its last digits. */
+const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+)?e\+\d+$/i;
+
+/** Joins separate given and family names in the order of their columns. */
+function readName(cells: string[], { name, givenName, familyName }: ColumnIndexes): string {
+  const nameCells = cells.filter(
+    (cell, index) => cell !== '' && [name, givenName, familyName].includes(index),
+  );
+  return nameCells.map(unescapeCell).join(' ');
+}
+
+function parseRow(row: Row, indexes: ColumnIndexes, columnCount: number, dateOrder: DateOrder): RowResult {
+  const { rowNumber, cells } = row;
+  const name = readName(cells, indexes);
+  // An unquoted delimiter inside a value shifts every later cell into the wrong column.
+  if (cells.slice(columnCount).some(Boolean))
+    return { ok: false, error: { rowNumber, name, code: 'extraCells' } };
+  if (name === '') return { ok: false, error: { rowNumber, name, code: 'missingName' } };
+
+  function readCell(field: ClientField): string | undefined {
+    const cell = cells[indexes[field] ?? -1];
+    return cell ? unescapeCell(cell) : undefined;
+  }
+
+  const birthdayText = readCell('birthday')?.replace(PLACEHOLDER_PATTERN, '');
+  const reading = birthdayText ? parseBirthday(birthdayText, dateOrder) : undefined;
+  if (birthdayText && !reading) {
+    return { ok: false, error: { rowNumber, name, code: 'invalidBirthday', value: birthdayText } };
+  }
+  const phoneNumber = readCell('phoneNumber');
+  if (phoneNumber && SCIENTIFIC_NOTATION_PATTERN.test(phoneNumber)) {
+    return { ok: false, error: { rowNumber, name, code: 'corruptPhoneNumber', value: phoneNumber } };
+  }
+
+  const result = importedClientSchema.safeParse({
+    name,
+    phoneticName: readCell('phoneticName'),
+    birthday: reading?.birthday,
+    phoneNumber,
+    drinks: parseList(readCell('drinks') ?? ''),
+    topics: parseList(readCell('topics') ?? ''),
+    warningNote: readCell('warningNote'),
+    notes: readCell('notes'),
+  });
+  if (result.success) return { ok: true, client: result.data, orderUse: reading?.orderUse };
+  const field = result.error.issues[0].path[0] as keyof ImportedClient;
+  return { ok: false, error: { rowNumber, name, code: 'tooLong', field } };
+}
+
+/** Reads a client spreadsheet as docs/csv.md describes. An invalid row does not affect the others. */
+export function parseClientCsv(text: string, options: { dateOrder: DateOrder }): ClientCsv {
+  const table = readClientTable(text);
+  if (!table.ok)
+    return {
+      clients: [],
+      errors: [table.error],
+      ignoredColumns: [],
+      hasAmbiguousDates: false,
+      hasContraryDates: false,
+    };
+
+  const { cells: headers, columnIndexes } = table.header;
+  const usedIndexes = Object.values(columnIndexes);
+  const results = table.rows.map((row) => parseRow(row, columnIndexes, headers.length, options.dateOrder));
+  return {
+    clients: results.flatMap((result) => (result.ok ? [result.client] : [])),
+    errors: results.flatMap((result) => (result.ok ? [] : [result.error])),
+    ignoredColumns: headers.filter((header, index) => header !== '' && !usedIndexes.includes(index)),
+    hasAmbiguousDates: results.some((result) => result.ok && result.orderUse === 'decided'),
+    hasContraryDates: results.some((result) => result.ok && result.orderUse === 'overruled'),
+  };
+}
