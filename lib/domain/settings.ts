@@ -29,6 +29,8 @@ const entitlementSchema = z.object({
   premium: z.boolean(),
   productType: z.enum(PRODUCT_TYPES).optional(),
   expiresAt: instantSchema.optional(),
+  /** The store lists the purchase, but the server has not yet supplied its real `expiresAt`. */
+  isProvisional: z.boolean().optional(),
   checkedAt: instantSchema,
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;

@@ -9,10 +9,15 @@ type Fields = Record<string, unknown>;
 /** Fields that the app maintains itself: a later value in one of them is not an edit by the user. */
 const BOOKKEEPING_FIELDS = ['nextNoContactReminderAt'];
 
-function listDifferingFields(first: Fields, second: Fields): string[] {
+function listEditedFields(first: Fields, second: Fields): string[] {
   return Object.keys({ ...first, ...second }).filter(
-    (field) => JSON.stringify(first[field]) !== JSON.stringify(second[field]),
+    (field) =>
+      !BOOKKEEPING_FIELDS.includes(field) && JSON.stringify(first[field]) !== JSON.stringify(second[field]),
   );
+}
+
+export function isUserEdit({ before, after }: Revision): boolean {
+  return listEditedFields(before ?? {}, after ?? {}).length > 0;
 }
 
 function reverseRevision(dataset: Dataset, { collection, id, before, after }: Revision): Change {
@@ -20,9 +25,7 @@ function reverseRevision(dataset: Dataset, { collection, id, before, after }: Re
   if (!after) return before && !current ? [putRecord(collection, before)] : [];
   if (!current) return [];
 
-  const laterFields = listDifferingFields(after, current).filter(
-    (field) => !BOOKKEEPING_FIELDS.includes(field),
-  );
+  const laterFields = listEditedFields(after, current);
   if (!before) return laterFields.length === 0 ? [removeRecord(collection, id)] : [];
 
   const laterValues = Object.fromEntries(laterFields.map((field) => [field, (current as Fields)[field]]));

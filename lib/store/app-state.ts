@@ -1,5 +1,6 @@
 import type { Dataset } from '@/lib/domain/dataset';
 import { hasPremium } from '@/lib/domain/entitlement';
+import type { NotificationPermission } from '@/lib/services/notifier';
 import type { DeviceLocale } from '@/lib/services/system';
 
 export interface AppState {
@@ -11,6 +12,8 @@ export interface AppState {
   /** Updated each minute and on return to the foreground. */
   now: Date;
   deviceLocale: DeviceLocale;
+  /** Undefined until the reminder scheduler has read it. */
+  notificationPermission?: NotificationPermission;
 }
 
 export function selectIsPremium({ dataset, now }: AppState): boolean {

@@ -5,7 +5,7 @@ import type { Change, ChangeContext } from '@/lib/domain/change';
 import { createDataset, createDefaultSettings, type Dataset } from '@/lib/domain/dataset';
 import { hasPremium } from '@/lib/domain/entitlement';
 import { findExceededLimit, type FreeLimit } from '@/lib/domain/free-limits';
-import { createUndoChange } from '@/lib/domain/undo';
+import { createUndoChange, isUserEdit } from '@/lib/domain/undo';
 import type { Services } from '@/lib/services/services';
 import { createRepository } from '@/lib/storage/repository';
 
@@ -35,7 +35,7 @@ export interface AppStore {
 }
 
 function markBackupOutdated({ dataset, revisions }: AppliedChange, now: Date): Dataset {
-  if (revisions.length === 0 || dataset.device.firstChangeAfterBackupAt) return dataset;
+  if (dataset.device.firstChangeAfterBackupAt || !revisions.some(isUserEdit)) return dataset;
   return { ...dataset, device: { ...dataset.device, firstChangeAfterBackupAt: now.toISOString() } };
 }
 

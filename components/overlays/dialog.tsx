@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import type { DialogRequest } from '@/hooks/overlay-store';
+import { useFormatter } from '@/hooks/use-app-store';
+import { useBackButton } from '@/hooks/use-back-button';
+import { useCloseLayer } from '@/hooks/use-overlays';
+
+import { Scrim } from './scrim';
+import { useLayerTransition } from './use-layer-transition';
+
+interface DialogProps {
+  request: DialogRequest<unknown>;
+  onAnswer: (value: unknown) => void;
+}
+
+export function Dialog({ request, onAnswer }: DialogProps): ReactElement {
+  const { t } = useFormatter();
+  const close = useCloseLayer();
+  const { progress, titleRef, isClosing } = useLayerTransition();
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ scale: 0.95 + 0.05 * progress.get() }],
+  }));
+  const { title, message, choices, cancelLabel = t('common.cancel') } = request;
+
+  function submitAnswer(value: unknown): void {
+    close();
+    onAnswer(value);
+  }
+  const cancelDialog = (): void => submitAnswer(undefined);
+  useBackButton(cancelDialog, !isClosing);
+
+  const neutralVariant = choices.length === 1 ? 'primary' : 'secondary';
+  return (
+    <View className="flex-1 items-center justify-center px-6 py-16">
+      <Scrim progress={progress} onPress={cancelDialog} />
+      <Animated.View style={[{ width: '100%', maxWidth: 360, flexShrink: 1 }, animatedStyle]}>
+        <View
+          role="alertdialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={cancelDialog}
+          className="shrink rounded-sheet border border-border bg-surface"
+        >
+          <ScrollView contentContainerClassName="gap-2 px-5 pb-3 pt-5">
+            <Text ref={titleRef} role="heading" variant="title">
+              {title}
+            </Text>
+            {message ? <Text color="muted">{message}</Text> : null}
+            <View className="mt-2 gap-2">
+              {choices.map(({ value, label, isDestructive }) => (
+                <Button
+                  key={label}
+                  label={label}
+                  size="inline"
+                  variant={isDestructive ? 'destructive' : neutralVariant}
+                  onPress={() => submitAnswer(value)}
+                />
+              ))}
+              <Button label={cancelLabel} size="inline" variant="quiet" onPress={cancelDialog} />
+            </View>
+          </ScrollView>
+        </View>
+      </Animated.View>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { clsx } from 'clsx';
+import type { ReactElement, Ref } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+
+import type { ColorName } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+const VARIANT_CLASSES = {
+  hero: 'text-[32px] font-extrabold leading-[40px] tracking-[-0.6px]',
+  screenTitle: 'text-[24px] font-bold leading-[30px] tracking-[-0.4px]',
+  figure: 'text-[22px] font-extrabold leading-[28px] tracking-[-0.3px]',
+  title: 'text-[17px] font-bold leading-[22px]',
+  rowTitle: 'text-[15px] font-semibold leading-[20px]',
+  body: 'text-[15px] leading-[21px]',
+  detail: 'text-[13px] leading-[18px]',
+  detailStrong: 'text-[13px] font-semibold leading-[18px]',
+  caption: 'text-[12px] leading-[16px]',
+  sectionLabel: 'text-[12px] font-bold uppercase leading-[16px] tracking-[0.8px]',
+  badge: 'text-[11px] font-semibold leading-[15px]',
+};
+
+const MAX_FONT_SCALE = 2;
+const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANT_CLASSES;
+  color?: ColorName;
+  /** Gives all digits one width, for times and amounts. */
+  isTabular?: boolean;
+  ref?: Ref<NativeText>;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'foreground',
+  isTabular,
+  className,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className={clsx(VARIANT_CLASSES[variant], className)}
+      style={[{ color: colors[color] }, isTabular && TABULAR_STYLE, style]}
+      {...props}
+    />
+  );
+}

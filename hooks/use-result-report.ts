@@ -1,0 +1,47 @@
+import { useCallback } from 'react';
+
+import type { CommitResult, WriteResult } from '@/lib/store/app-store';
+import { getFormatter } from '@/lib/store/formatter';
+
+import { useAppStore } from './use-app-store';
+import { useOverlays } from './use-overlays';
+
+interface ReportOptions {
+  /** Shown in a toast on success, with Undo when `canUndo`. Must not contain a private value. */
+  message?: string;
+  canUndo?: boolean;
+}
+
+type ResultReporter = (result: CommitResult | WriteResult, options?: ReportOptions) => boolean;
+
+/**
+ * Returns the function that tells the user how a write ended, and returns whether it succeeded.
+ * A free limit opens the paywall; any other failure shows an error.
+ */
+export function useResultReport(): ResultReporter {
+  const store = useAppStore();
+  const overlays = useOverlays();
+
+  return useCallback<ResultReporter>(
+    function reportResult(result, { message, canUndo } = {}) {
+      const { t } = getFormatter(store.state.getState());
+      store.services.haptics.play(result.ok ? 'success' : 'error');
+
+      if (!result.ok) {
+        const { reason } = result;
+        if (reason === 'clientLimit' || reason === 'venueLimit') overlays.openSheet('Paywall', { reason });
+        else overlays.showToast({ message: t(`storage.${reason}`), isError: true });
+        return false;
+      }
+
+      const undo = canUndo && 'undo' in result ? result.undo : undefined;
+      const action = undo && {
+        label: t('common.undo'),
+        onPress: async () => reportResult(await undo(), { message: t('common.undone') }),
+      };
+      if (message) overlays.showToast({ message, action });
+      return true;
+    },
+    [store, overlays],
+  );
+}
