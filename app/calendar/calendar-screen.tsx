@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/screen';
+import { useFormatter } from '@/hooks/use-app-store';
+
+export function CalendarScreen(): ReactElement {
+  const { t } = useFormatter();
+  return (
+    <Screen isTab title={t('tabs.Calendar')}>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function NotificationTapHandler(): null {
+  return null;
+}

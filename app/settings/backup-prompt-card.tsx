@@ -1,0 +1,3 @@
+export function BackupPromptCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EraseSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PremiumCard(): null {
+  return null;
+}

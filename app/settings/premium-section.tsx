@@ -1,0 +1,3 @@
+export function PremiumSection(): null {
+  return null;
+}

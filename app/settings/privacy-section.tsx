@@ -1,0 +1,3 @@
+export function PrivacySection(): null {
+  return null;
+}

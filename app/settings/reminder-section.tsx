@@ -1,0 +1,3 @@
+export function ReminderSection(): null {
+  return null;
+}

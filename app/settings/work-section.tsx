@@ -1,0 +1,3 @@
+export function WorkSection(): null {
+  return null;
+}
