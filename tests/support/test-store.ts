@@ -15,6 +15,7 @@ export async function createSeededServices(
 ): Promise<FakeServices> {
   const services = createFakeServices(toInstant(now));
   await createRepository(services.keyValueStorage, services.random).save(buildDataset(overrides));
+  services.billing.seedPurchase(overrides?.device?.entitlement);
   return services;
 }
 

@@ -1,0 +1,54 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AppRoot } from '@/app/app-root';
+import { SAMPLE_PASSCODE } from '@/dev/development-values';
+import type { FakeServices } from '@/dev/fakes/fake-services';
+import { writePasscode } from '@/lib/storage/passcode-hash';
+
+import type { DatasetOverrides } from './builders';
+import { createSeededServices } from './test-store';
+
+const PHONE_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, bottom: 34, left: 0, right: 0 },
+};
+
+/** Starts the whole app on `services` and stops at its first screen. */
+export async function launchApp(services: FakeServices): Promise<void> {
+  render(
+    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
+      <AppRoot services={services} />
+    </SafeAreaProvider>,
+  );
+  await act(async () => undefined);
+}
+
+/** Starts the whole app on `services` and unlocks it. */
+export async function openApp(services: FakeServices): Promise<void> {
+  await launchApp(services);
+  await screen.findAllByRole('tab');
+}
+
+/** Closes the app, then starts and unlocks it on the same phone. */
+export async function reopenApp(services: FakeServices): Promise<void> {
+  screen.unmount();
+  await openApp(services);
+}
+
+/** Returns an onboarded phone that holds `overrides`. `now` is a local date-time. */
+export async function createOnboardedServices(
+  overrides?: DatasetOverrides,
+  now?: string,
+): Promise<FakeServices> {
+  const services = await createSeededServices(overrides, now);
+  await writePasscode(services, SAMPLE_PASSCODE);
+  return services;
+}
+
+/** Opens the app, unlocked on Calendar, with `overrides` stored. */
+export async function renderApp(overrides?: DatasetOverrides, now?: string): Promise<FakeServices> {
+  const services = await createOnboardedServices(overrides, now);
+  await openApp(services);
+  return services;
+}
