@@ -22,7 +22,7 @@ export function TextInput({ className, ...props }: TextInputProps): ReactElement
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.muted}
       selectionColor={colors.primary}
-      className={clsx('min-w-0 flex-1 text-foreground outline-0', className)}
+      className={clsx('min-w-0 flex-1 text-foreground', className)}
       {...props}
     />
   );
