@@ -3,7 +3,7 @@ import { applyMigrations } from '../src/database/migrations.js';
 
 const MISSING_DATABASE_ERROR_CODE = '3D000';
 
-export function getDatabaseName(databaseUrl: string): string {
+function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 

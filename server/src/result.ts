@@ -1,5 +1,5 @@
 /** A refusal of caller input. `reason` is sent to the caller, so it never contains a proof or token. */
-export interface Rejection {
+interface Rejection {
   ok: false;
   reason: string;
 }

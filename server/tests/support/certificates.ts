@@ -17,7 +17,7 @@ interface CertificateOptions {
   notAfter: string;
 }
 
-export interface KeyedCertificate {
+interface KeyedCertificate {
   certificate: X509Certificate;
   privateKey: webcrypto.CryptoKey;
 }

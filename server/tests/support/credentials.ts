@@ -7,7 +7,7 @@ export const serviceAccountKeys = generateKeyPairSync('rsa', { modulusLength: 20
 export const pubSubKeys = generateKeyPairSync('rsa', { modulusLength: 2048 });
 export const trustedChain = await createCertificateChain();
 
-export function exportPem(privateKey: KeyObject): string {
+function exportPem(privateKey: KeyObject): string {
   return privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
 }
 

@@ -4,7 +4,7 @@ import { type CertificateChain, signPayload } from './certificates.js';
 import { appleApiKeys, credentialVariables, trustedChain } from './credentials.js';
 import { type FakeHttpServer, startFakeHttpServer } from './fake-http-server.js';
 
-export interface AppleTransaction {
+interface AppleTransaction {
   bundleId: string;
   environment: string;
   productId: string;

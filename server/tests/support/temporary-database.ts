@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { replaceDatabaseName, runAdminStatement } from '../../dev/database-admin.js';
 import { readDevelopmentEnvironment } from '../../dev/environment.js';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   create(): Promise<void>;
   /** Ends the database's connections and refuses new ones until `endOutage`. */

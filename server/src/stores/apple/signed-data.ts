@@ -10,7 +10,7 @@ const headerSchema = z.object({ alg: z.literal('ES256'), x5c: z.array(z.base64()
 const signedDateSchema = z.object({ signedDate: z.number() });
 
 /** Verifies an App Store JWS and returns its payload, parsed with `schema`. */
-export type SignedDataVerifier = <Payload>(
+type SignedDataVerifier = <Payload>(
   jws: string,
   schema: z.ZodType<Payload>,
 ) => Promise<Result<Payload>>;
