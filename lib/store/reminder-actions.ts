@@ -6,7 +6,9 @@ export function setNoContactDays(store: AppStore, noContactDays: number): Promis
   return store.commit((dataset) => createThresholdChange(dataset, noContactDays));
 }
 
-export async function requestNotificationPermission(store: AppStore): Promise<void> {
-  const { errorLog, notifier } = store.services;
-  await notifier.requestPermission().catch(errorLog.record);
+/** Shows the phone's prompt. The reminder scheduler refills when the answer changes the permission. */
+export function requestNotificationPermission({ services, state }: AppStore): Promise<void> {
+  return services.notifier
+    .requestPermission()
+    .then((notificationPermission) => state.setState({ notificationPermission }), services.errorLog.record);
 }

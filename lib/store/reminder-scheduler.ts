@@ -10,7 +10,7 @@ import { getNotificationText } from './notification-text';
 import { createPendingNotifications } from './pending-notifications';
 import { createTaskQueue } from './task-queue';
 
-const STATE_INPUTS = ['loadStatus', 'isDiscreet', 'deviceLocale'] as const;
+const STATE_INPUTS = ['loadStatus', 'isDiscreet', 'deviceLocale', 'notificationPermission'] as const;
 const DATASET_INPUTS = ['appointments', 'repeatRules', 'clients', 'settings'] as const;
 
 function hasInputChanged(current: AppState, previous: AppState): boolean {
@@ -32,6 +32,7 @@ function requiresDismissal(current: AppState, previous: AppState): boolean {
 }
 
 function listNotificationItems(state: AppState, now: Date): NotificationItem[] {
+  if (state.notificationPermission !== 'granted') return [];
   return planNotifications(listReminders(state.dataset, now), now).map(({ id, fireAt }) => ({
     id,
     fireAt,
@@ -50,12 +51,12 @@ export function startReminderScheduler(store: AppStore): () => void {
   let refillTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function refill(): Promise<void> {
-    const isPermitted = (await notifier.getPermissionStatus()) === 'granted';
+    store.state.setState({ notificationPermission: await notifier.getPermissionStatus() });
     const state = store.state.getState();
     if (state.loadStatus === 'loading' || state.loadStatus === 'failed') return;
 
     const now = clock.getNow();
-    await pendingNotifications.submit(isPermitted ? listNotificationItems(state, now) : []);
+    await pendingNotifications.submit(listNotificationItems(state, now));
     // This commit causes one more refill, which finds nothing to store. The store logs a failed write.
     await store.commit((dataset) => createNoContactRefillChange(dataset, now));
   }
