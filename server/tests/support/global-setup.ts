@@ -7,6 +7,8 @@ export async function setup(): Promise<void> {
   try {
     await runAdminStatement(databaseUrl, 'select 1');
   } catch (error) {
-    throw new Error(describeDatabaseFailure(databaseUrl, error), { cause: error });
+    // Vitest reports an error thrown here under a misleading "No test files found".
+    console.error(describeDatabaseFailure(databaseUrl, error));
+    process.exit(1);
   }
 }

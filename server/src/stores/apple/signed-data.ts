@@ -10,10 +10,7 @@ const headerSchema = z.object({ alg: z.literal('ES256'), x5c: z.array(z.base64()
 const signedDateSchema = z.object({ signedDate: z.number() });
 
 /** Verifies an App Store JWS and returns its payload, parsed with `schema`. */
-type SignedDataVerifier = <Payload>(
-  jws: string,
-  schema: z.ZodType<Payload>,
-) => Promise<Result<Payload>>;
+type SignedDataVerifier = <Payload>(jws: string, schema: z.ZodType<Payload>) => Promise<Result<Payload>>;
 
 export function createSignedDataVerifier(rootFingerprints: string[]): SignedDataVerifier {
   // Apple signs with few chains, and verifying one costs more than the rest of a cached check.
