@@ -15,13 +15,15 @@ export interface HistoryEntry {
   visit?: Visit;
 }
 
+type Schedule = Pick<Dataset, 'appointments' | 'repeatRules'>;
+
 const EARLIEST_DATE = '1900-01-01';
 /** How far past its start, or past today, a series is expanded in search of upcoming occurrences. */
 const UPCOMING_DAY_COUNT = 366;
 
 /** Lists the client's occurrences that were not cancelled, in no particular order. */
 function listClientOccurrences(
-  dataset: Dataset,
+  dataset: Schedule,
   clientId: string,
   startDate: string,
   getEndDate: (appointmentDate: string) => string,
@@ -40,7 +42,11 @@ function listClientOccurrences(
  * Lists the client's appointments that started by the local date-time `now` and their recorded visits, newest
  * first. A visit and the appointment that it records are one entry.
  */
-export function listVisitHistory(dataset: Dataset, clientId: string, now: string): HistoryEntry[] {
+export function listVisitHistory(
+  dataset: Schedule & Pick<Dataset, 'visits'>,
+  clientId: string,
+  now: string,
+): HistoryEntry[] {
   const visits = listByReference(dataset.visits, 'clientId', clientId);
   const visitByAppointmentId = new Map(visits.map((visit) => [visit.appointmentId, visit]));
   const appointmentEntries = listClientOccurrences(dataset, clientId, EARLIEST_DATE, () => getDatePart(now))
@@ -65,7 +71,7 @@ export function sumSpent(history: readonly HistoryEntry[]): number {
 }
 
 /** Lists the client's occurrences that start after the local date-time `now`, earliest first. */
-export function listUpcomingOccurrences(dataset: Dataset, clientId: string, now: string): Occurrence[] {
+export function listUpcomingOccurrences(dataset: Schedule, clientId: string, now: string): Occurrence[] {
   const today = getDatePart(now);
   const defaultEndDate = addDays(today, UPCOMING_DAY_COUNT);
   const occurrences = listClientOccurrences(dataset, clientId, today, (appointmentDate) =>
