@@ -2,6 +2,8 @@ process.env.TZ = 'America/New_York';
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/server/', '<rootDir>/dev/dist/', '<rootDir>/dist/'];
+// Key derivation calls Math.imul in its inner loop, and each global look-up crosses Jest's sandbox.
+const sandboxInjectedGlobals = ['Math'];
 const DEVICE_TESTS = '<rootDir>/lib/device/**/*.test.ts';
 
 /** Pure logic and store actions, on plain Node. */
@@ -13,6 +15,7 @@ const logicProject = {
   transform: { '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
   transformIgnorePatterns: ['/node_modules/(?!(@noble|@exodus|expo/virtual)/)'],
   moduleNameMapper,
+  sandboxInjectedGlobals,
   modulePathIgnorePatterns,
 };
 
@@ -31,6 +34,7 @@ function createPlatformProject(platform) {
     ],
     moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/empty-module.js', ...moduleNameMapper },
     modulePathIgnorePatterns,
+    sandboxInjectedGlobals,
   };
 }
 
