@@ -2,7 +2,7 @@ import { buildAppointment, buildDataset, buildVenue } from '@/tests/support/buil
 import { buildDraft } from '@/tests/support/calendar-builders';
 
 import { createNewDraft, getTypeDefaults, listSuggestedTypes } from './appointment-defaults';
-import { type AppointmentDraft, createDraftSchema } from './appointment-draft';
+import { type AppointmentDraft, createDraftSchema, getEndTimeAfterMove } from './appointment-draft';
 import { listEditScopes } from './edit-scopes';
 
 const LATER = '2027-02-03T12:00:00.000Z';
@@ -109,5 +109,14 @@ describe('listEditScopes', () => {
     const original = buildDraft({ weekdays });
 
     expect(listEditScopes(original, { ...original, ...patch })).toEqual(expected);
+  });
+});
+
+describe('getEndTimeAfterMove', () => {
+  it.each([
+    ['shift', '21:30'],
+    ['reservation', '00:30'],
+  ] as const)('ends a %s from 20:00 to 21:30 that moves to 23:00 at %s', (type, expected) => {
+    expect(getEndTimeAfterMove(buildDraft({ type, endTime: '21:30' }), '23:00')).toBe(expected);
   });
 });

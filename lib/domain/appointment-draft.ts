@@ -5,7 +5,7 @@ import { APPOINTMENT_STATUSES, APPOINTMENT_TYPES } from '@/constants/record-kind
 
 import { findRecord } from './collection';
 import type { Dataset } from './dataset';
-import { getTimePart, getWeekday } from './dates';
+import { countWallClockMinutes, getTimePart, getWeekday, MINUTE_MS } from './dates';
 import { dateSchema, idSchema, noteSchema, timeSchema, weekdaySchema } from './field-schemas';
 import { createTimeSpan, type Occurrence } from './occurrences';
 import type { Appointment, RepeatRule } from './records';
@@ -86,6 +86,15 @@ export function hasDates(draft: AppointmentDraft): boolean {
 export function getWeekdaysAfterMove(draft: AppointmentDraft, date: string): number[] {
   const repeatsOnOwnWeekday = draft.weekdays.length === 1 && draft.weekdays[0] === getWeekday(draft.date);
   return repeatsOnOwnWeekday ? [getWeekday(date)] : draft.weekdays;
+}
+
+/** Returns the end of `draft` once it starts at `startTime`. A shift ends at closing time; the rest keep their length. */
+export function getEndTimeAfterMove(draft: AppointmentDraft, startTime: string): string {
+  if (draft.type === 'shift') return draft.endTime;
+  const { startAt, endAt } = createTimeSpan(draft.date, draft.startTime, draft.endTime);
+  const endMs =
+    Date.parse(`${draft.date}T${startTime}:00Z`) + countWallClockMinutes(startAt, endAt) * MINUTE_MS;
+  return getTimePart(new Date(endMs).toISOString());
 }
 
 /** Tells whether the repeat was edited, as opposed to only following a new date. */

@@ -1,8 +1,6 @@
 import type { Dataset } from './dataset';
-import { addDays, getDatePart, getMonthRange, getTimePart } from './dates';
+import { addDays, type DateRange, getDatePart, getTimePart } from './dates';
 import { endsOnNextDay, listOccurrences, type Occurrence } from './occurrences';
-
-const MAX_DOT_COUNT = 4;
 
 export interface AgendaItem {
   occurrence: Occurrence;
@@ -11,18 +9,17 @@ export interface AgendaItem {
 }
 
 /** The items of each date that has any: continuations first, then by start time. */
-export type MonthAgenda = ReadonlyMap<string, AgendaItem[]>;
+type Agenda = ReadonlyMap<string, AgendaItem[]>;
 
 /** An occurrence that ends at midnight takes no time on the next day. */
 function continuesIntoNextDay(occurrence: Occurrence): boolean {
   return endsOnNextDay(occurrence) && getTimePart(occurrence.endAt) !== '00:00';
 }
 
-export function createMonthAgenda(
+export function createAgenda(
   schedule: Pick<Dataset, 'appointments' | 'repeatRules'>,
-  month: string,
-): MonthAgenda {
-  const { startDate, endDate } = getMonthRange(month);
+  { startDate, endDate }: DateRange,
+): Agenda {
   const agenda = new Map<string, AgendaItem[]>();
   function addItem(date: string, item: AgendaItem): void {
     if (date < startDate || date > endDate) return;
@@ -39,16 +36,11 @@ export function createMonthAgenda(
   return agenda;
 }
 
-function isActive({ occurrence }: AgendaItem): boolean {
-  return occurrence.appointment.status !== 'cancelled';
+export function omitCancelled(items: AgendaItem[]): AgendaItem[] {
+  return items.filter(({ occurrence }) => occurrence.appointment.status !== 'cancelled');
 }
 
 /** Counts the appointments that start on a day and are not cancelled. */
 export function countAppointments(items: AgendaItem[]): number {
-  return items.filter((item) => !item.isContinuation && isActive(item)).length;
-}
-
-/** Lists the items that get a dot in the month grid. */
-export function listDotItems(items: AgendaItem[]): AgendaItem[] {
-  return items.filter(isActive).slice(0, MAX_DOT_COUNT);
+  return omitCancelled(items).filter((item) => !item.isContinuation).length;
 }
