@@ -31,6 +31,7 @@ export interface FakeStore extends StoreClient {
   waitForResponse: () => Promise<void>;
   dialogCount: number;
   acknowledgedTokens: string[];
+  reportChange(): void;
   /** Approves, expires or refunds: moves each purchase in state `from` to state `to`, and reports the change. */
   changePurchases(from: AccountPurchase['state'], to: AccountPurchase['state']): Promise<void>;
 }
@@ -77,6 +78,7 @@ export function createFakeStore(clock: Clock, account: AccountStorage): FakeStor
     waitForResponse: async () => undefined,
     dialogCount: 0,
     acknowledgedTokens: [],
+    reportChange: changes.emit,
     async changePurchases(from, to) {
       const purchases = await readPurchases();
       await account.write(

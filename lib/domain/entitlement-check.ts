@@ -24,6 +24,7 @@ function grantProvisionally(
     productType,
     expiresAt: new Date(expiresAtMs).toISOString(),
     checkedAt: now.toISOString(),
+    isProvisional: true,
   };
 }
 

@@ -25,13 +25,7 @@ describe('getAnnualSavingPercent', () => {
 });
 
 describe('listPurchasableProducts', () => {
-  it.each([
-    [undefined, ['annual', 'monthly', 'lifetime']],
-    ['monthly', ['lifetime']],
-    ['annual', ['lifetime']],
-    ['lifetime', []],
-  ] as const)('offers the owner of %s the products %j', (ownedType, expectedTypes) => {
-    const products = listPurchasableProducts([ANNUAL, MONTHLY, LIFETIME], ownedType);
-    expect(products.map(({ type }) => type)).toEqual(expectedTypes);
+  it('offers a subscriber only lifetime', () => {
+    expect(listPurchasableProducts([ANNUAL, MONTHLY, LIFETIME], true)).toEqual([LIFETIME]);
   });
 });

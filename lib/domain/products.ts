@@ -23,7 +23,6 @@ export function getAnnualSavingPercent(products: Product[]): number {
 }
 
 /** A subscriber is offered only lifetime, because Play would charge for a second subscription beside the first. */
-export function listPurchasableProducts(products: Product[], ownedType: ProductType | undefined): Product[] {
-  if (ownedType === undefined) return products;
-  return ownedType === 'lifetime' ? [] : products.filter(({ type }) => type === 'lifetime');
+export function listPurchasableProducts(products: Product[], isSubscriber: boolean): Product[] {
+  return isSubscriber ? products.filter(({ type }) => type === 'lifetime') : products;
 }
