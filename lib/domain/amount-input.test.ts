@@ -7,7 +7,7 @@ describe('createAmountInputSchema', () => {
 
   it('reports blank text with a locale key', () => {
     expect(createAmountInputSchema('.').safeParse('').error?.issues).toMatchObject([
-      { message: 'validation.amount.required' },
+      { message: 'amount.required' },
     ]);
   });
 });
@@ -19,7 +19,7 @@ describe('createOptionalAmountInputSchema', () => {
 
   it('refuses an invalid amount', () => {
     expect(createOptionalAmountInputSchema('.').safeParse('-1').error?.issues).toMatchObject([
-      { message: 'validation.amount.negative' },
+      { message: 'amount.negative' },
     ]);
   });
 });

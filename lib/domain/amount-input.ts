@@ -9,7 +9,7 @@ function transformAmountText(
 ): string {
   const reading = readAmount(text, decimalSeparator);
   if (reading.ok) return reading.amount;
-  context.addIssue({ code: 'custom', message: `validation.amount.${reading.error}` });
+  context.addIssue({ code: 'custom', message: `amount.${reading.error}` });
   return z.NEVER;
 }
 

@@ -34,7 +34,7 @@ export function createGoalFormSchema(decimalSeparator: DecimalSeparator): z.ZodT
   return z.object({
     amount: createAmountInputSchema(decimalSeparator).refine(
       (amount) => amount !== '0.00',
-      'validation.amount.zeroGoal',
+      'amount.zeroGoal',
     ),
   });
 }
