@@ -1,5 +1,10 @@
 import type { Registry } from '@/constants/routes';
 
+import { BackupImportScreen } from './backup-import-screen';
+import { BackupScreen } from './backup-screen';
+import { ClientImportScreen } from './client-import-screen';
+import { CsvExportScreen } from './csv-export-screen';
+
 export type BackupScreens = {
   Backup: undefined;
   BackupImport: undefined;
@@ -8,5 +13,10 @@ export type BackupScreens = {
 };
 export type BackupSheets = {};
 
-export const backupScreens: Registry<BackupScreens, 'screen'> = {};
+export const backupScreens: Registry<BackupScreens, 'screen'> = {
+  Backup: () => BackupScreen,
+  BackupImport: () => BackupImportScreen,
+  CsvExport: () => CsvExportScreen,
+  ClientImport: () => ClientImportScreen,
+};
 export const backupSheets: Registry<BackupSheets, 'sheet'> = {};

@@ -13,12 +13,20 @@ export function deriveKey(
   kdf: BackupHeader['kdf'],
   onProgress: ProgressListener,
 ): Promise<Uint8Array> {
+  let reportedPercentage = -1;
+  // The library calls back more than 10,000 times.
+  function reportWholePercentage(fraction: number): void {
+    const percentage = Math.floor(fraction * 100);
+    if (percentage > reportedPercentage) onProgress({ step: 'key', fraction });
+    reportedPercentage = percentage;
+  }
+
   return argon2idAsync(normalizePassword(password), hexToBytes(kdf.salt), {
     m: kdf.memoryKiB,
     t: kdf.iterations,
     p: kdf.parallelism,
     dkLen: KEY_BYTE_COUNT,
     asyncTick: TIME_SLICE_MS,
-    onProgress: (fraction) => onProgress({ step: 'key', fraction }),
+    onProgress: reportWholePercentage,
   });
 }

@@ -5,7 +5,8 @@ import type { Snapshot } from '@/lib/domain/dataset';
 /** docs/backup-format.md specifies these values. */
 export const FORMAT_NAME = 'mitsuba-backup';
 export const FORMAT_VERSION = 1;
-export const MAX_BACKUP_BYTE_COUNT = 50_000_000;
+export const MAX_BACKUP_MEGABYTES = 50;
+export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1_000_000;
 export const SALT_BYTE_COUNT = 16;
 export const NONCE_BYTE_COUNT = 12;
 export const TAG_BYTE_COUNT = 16;
@@ -39,8 +40,8 @@ export interface BackupContents {
 }
 
 /** `unsupported` is an intact file that breaks a rule of the format, such as a compressed entry. */
-export type BackupProblem =
-  'notBackup' | 'damaged' | 'unsupported' | 'newerVersion' | 'tooLarge' | 'wrongPassword';
+export type FileProblem = 'notBackup' | 'damaged' | 'unsupported' | 'newerVersion' | 'tooLarge';
+export type BackupProblem = FileProblem | 'wrongPassword';
 
 export interface BackupFailure<Problem extends BackupProblem = BackupProblem> {
   ok: false;

@@ -1,3 +1,5 @@
+import { yieldToRenderer } from '@/lib/services/yield-to-renderer';
+
 /** Each step in the order of export. Import runs `key`, `cipher`, `records`. */
 export type BackupStep = 'records' | 'key' | 'cipher';
 
@@ -12,8 +14,8 @@ export type ProgressListener = (progress: BackupProgress) => void;
 /** The longest time for which a divisible step blocks the JavaScript thread. */
 export const TIME_SLICE_MS = 100;
 
-/** Reports `progress`, then yields with a timer: React Native renders no frame between microtasks. */
+/** Resolves once `progress` can have been drawn. */
 export function reportProgress(onProgress: ProgressListener, progress: BackupProgress): Promise<void> {
   onProgress(progress);
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return yieldToRenderer();
 }

@@ -12,6 +12,7 @@ import {
   type BackupContents,
   type BackupFailure,
   type BackupHeader,
+  type FileProblem,
   FORMAT_VERSION,
   headerSchema,
   MAX_BACKUP_BYTE_COUNT,
@@ -31,7 +32,7 @@ export interface EncryptedBackup extends Container {
   header: BackupHeader;
 }
 
-export type OpenResult = { ok: true; backup: EncryptedBackup } | BackupFailure;
+export type OpenResult = { ok: true; backup: EncryptedBackup } | BackupFailure<FileProblem>;
 export type DecryptResult = { ok: true; contents: BackupContents } | BackupFailure;
 
 /** Returns undefined when `bytes` is not UTF-8 JSON. */

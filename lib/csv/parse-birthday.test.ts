@@ -1,4 +1,6 @@
-import { type DateOrder, parseBirthday } from './parse-birthday';
+import { DATE_ORDERS } from '@/constants/csv';
+
+import { parseBirthday } from './parse-birthday';
 
 it.each([
   '1990-03-04',
@@ -21,9 +23,7 @@ it.each([
   '1990-03-04 00:00:00',
   '1990-03-04T00:00:00Z',
 ])('reads %s as 4 March 1990 in every date order', (text) => {
-  const dateOrders: DateOrder[] = ['DMY', 'MDY', 'YMD'];
-
-  expect(dateOrders.map((dateOrder) => parseBirthday(text, dateOrder))).toEqual(
+  expect(DATE_ORDERS.map((dateOrder) => parseBirthday(text, dateOrder))).toEqual(
     Array(3).fill({ birthday: { year: 1990, month: 3, day: 4 }, orderUse: 'none' }),
   );
 });

@@ -1,7 +1,6 @@
+import type { DateOrder } from '@/constants/csv';
 import { addDays } from '@/lib/domain/dates';
 import { type Birthday, birthdaySchema } from '@/lib/domain/records';
-
-export type DateOrder = 'DMY' | 'MDY' | 'YMD';
 
 export interface BirthdayReading {
   birthday: Birthday;

@@ -1,8 +1,9 @@
+import type { DateOrder } from '@/constants/csv';
 import { type ImportedClient, importedClientSchema } from '@/lib/domain/client-import';
 
 import { parseList, unescapeCell } from './cell-text';
 import type { ClientField, ColumnIndexes } from './client-headers';
-import { type BirthdayReading, type DateOrder, parseBirthday } from './parse-birthday';
+import { type BirthdayReading, parseBirthday } from './parse-birthday';
 import { readClientTable, type Row, type TableError } from './read-table';
 
 /** A row that is not imported. `value` is the text of the offending cell. */
@@ -32,6 +33,10 @@ type RowResult =
 const PLACEHOLDER_PATTERN = /^(?:[-–—−ー－?？]+|#?n\/a|null|none|unknown|不明|なし)$/i;
 /** A spreadsheet saves a long number as `8.19012E+11`, which has lost its last digits. */
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+)?e\+\d+$/i;
+
+export function isTableError(error: TableError | RowError): error is TableError {
+  return !('name' in error);
+}
 
 /** Joins separate given and family names in the order of their columns. */
 function readName(cells: string[], { name, givenName, familyName }: ColumnIndexes): string {

@@ -1,4 +1,9 @@
-import { type BackupContents, type BackupProblem, MAX_BACKUP_BYTE_COUNT } from '@/lib/backup/format';
+import {
+  type BackupContents,
+  type BackupProblem,
+  type FileProblem,
+  MAX_BACKUP_BYTE_COUNT,
+} from '@/lib/backup/format';
 import type { ProgressListener } from '@/lib/backup/progress';
 import { decryptBackup, type EncryptedBackup, openBackup } from '@/lib/backup/read-backup';
 import { createHeader, writeBackup } from '@/lib/backup/write-backup';
@@ -68,7 +73,7 @@ export function confirmBackupSaved(store: AppStore, exported: ExportedBackup): P
 
 export function pickBackup(
   store: AppStore,
-): Promise<({ ok: true } & PickedBackup) | TransferFailure<BackupProblem | 'cancelled'>> {
+): Promise<({ ok: true } & PickedBackup) | TransferFailure<FileProblem | 'cancelled'>> {
   return runTransfer(store, async () => {
     const picked = await pickFile(store, MAX_BACKUP_BYTE_COUNT);
     if (!picked.ok) return picked;

@@ -2,6 +2,7 @@ import type { CsvTableName } from '@/constants/csv';
 import { formatCsv } from '@/lib/csv/export-csv';
 import { createImportChange, type ImportedClient } from '@/lib/domain/client-import';
 import { toLocalDate } from '@/lib/domain/dates';
+import { yieldToRenderer } from '@/lib/services/yield-to-renderer';
 
 import { selectIsPremium } from './app-state';
 import type { AppStore, CommitResult } from './app-store';
@@ -18,6 +19,7 @@ export function exportCsv(
       return { ok: false, reason: 'unreadData' } as const;
     if (!selectIsPremium(state)) return { ok: false, reason: 'premiumRequired' } as const;
 
+    await yieldToRenderer();
     return shareFile(store, {
       name: `mitsuba-${tableName}-${toLocalDate(state.now)}.csv`,
       mimeType: 'text/csv',
