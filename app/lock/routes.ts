@@ -1,7 +1,10 @@
 import type { Registry } from '@/constants/routes';
 
-export type LockScreens = {};
-export type LockSheets = {};
+import { ChangePasscodeScreen } from './change-passcode-screen';
+import { EraseSheet } from './erase-sheet';
 
-export const lockScreens: Registry<LockScreens, 'screen'> = {};
-export const lockSheets: Registry<LockSheets, 'sheet'> = {};
+export type LockScreens = { ChangePasscode: undefined };
+export type LockSheets = { Erase: Record<string, never> };
+
+export const lockScreens: Registry<LockScreens, 'screen'> = { ChangePasscode: () => ChangePasscodeScreen };
+export const lockSheets: Registry<LockSheets, 'sheet'> = { Erase: () => EraseSheet };

@@ -4,6 +4,7 @@ import type { Services } from '@/lib/services/services';
 import type { ErrorLog, Links } from '@/lib/services/system';
 
 import { createDeviceAppWindow } from './app-window';
+import { deviceBackButton } from './back-button';
 import { createDeviceBiometrics } from './biometrics';
 import { deviceClock } from './clock';
 import { deviceFiles } from './files';
@@ -12,6 +13,7 @@ import { deviceLifecycle } from './lifecycle';
 import { deviceLocalization } from './localization';
 import { createDeviceNotifier } from './notifier';
 import { deviceRandom } from './random';
+import { deviceScreenReader } from './screen-reader';
 import { deviceKeyValueStorage, deviceSecureStorage } from './storage';
 
 /** Writes to the phone's own system log. */
@@ -36,6 +38,8 @@ export function createDeviceServices(): Omit<Services, 'billing'> {
     lifecycle: deviceLifecycle,
     localization: deviceLocalization,
     haptics: createDeviceHaptics(errorLog),
+    backButton: deviceBackButton,
+    screenReader: deviceScreenReader,
     links,
     appWindow: createDeviceAppWindow(dependencies),
   };

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppRoot } from '@/app/app-root';
@@ -24,9 +24,26 @@ export async function launchApp(services: FakeServices): Promise<void> {
   await act(async () => undefined);
 }
 
+/** Presses each digit on the visible keypad. */
+export async function enterPasscode(passcode: string): Promise<void> {
+  for (const digit of passcode) {
+    const key = await screen.findByLabelText(digit);
+    await act(async () => fireEvent.press(key));
+  }
+}
+
+/** Sends the app to the background for `elapsedMs` and brings it back. */
+export async function leaveAndReturn({ clock, lifecycle }: FakeServices, elapsedMs: number): Promise<void> {
+  await act(async () => lifecycle.setState('background'));
+  await act(async () => clock.advance(elapsedMs));
+  await act(async () => lifecycle.setState('active'));
+}
+
 /** Starts the whole app on `services` and unlocks it. */
 export async function openApp(services: FakeServices): Promise<void> {
   await launchApp(services);
+  // With biometrics enabled, the app has already unlocked itself.
+  if (screen.queryAllByRole('tab').length === 0) await enterPasscode(SAMPLE_PASSCODE);
   await screen.findAllByRole('tab');
 }
 

@@ -1,0 +1,5 @@
+export const BIOMETRIC_ICONS = {
+  faceId: 'face-recognition',
+  touchId: 'fingerprint',
+  biometrics: 'fingerprint',
+} as const;
