@@ -1,4 +1,5 @@
 import type { HueName } from './appearance';
+import { MAX_INTERVAL_WEEKS } from './limits';
 import type { AppointmentType } from './record-kinds';
 
 export const APPOINTMENT_TYPE_STYLES = {
@@ -17,3 +18,6 @@ export const APPOINTMENT_TYPE_STYLES = {
   delivery: { icon: 'package-variant-closed', hue: 'red' },
   other: { icon: 'shape-outline', hue: 'brown' },
 } as const satisfies Record<AppointmentType, { icon: string; hue: HueName }>;
+
+/** The choices for a repeat's interval and for booking again. */
+export const WEEK_COUNT_OPTIONS = Array.from({ length: MAX_INTERVAL_WEEKS }, (_, index) => index + 1);

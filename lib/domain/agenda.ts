@@ -9,7 +9,7 @@ export interface AgendaItem {
 }
 
 /** The items of each date that has any: continuations first, then by start time. */
-type Agenda = ReadonlyMap<string, AgendaItem[]>;
+export type Agenda = ReadonlyMap<string, AgendaItem[]>;
 
 /** An occurrence that ends at midnight takes no time on the next day. */
 function continuesIntoNextDay(occurrence: Occurrence): boolean {

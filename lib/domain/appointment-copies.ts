@@ -1,27 +1,13 @@
-import { type Change, type ChangeContext, putRecord } from './change';
+import { type AppointmentDraft, createDraft } from './appointment-draft';
 import type { Dataset } from './dataset';
 import { addDays, countDaysBetween, getDatePart } from './dates';
-import { createOccurrence, expandAppointment, type Occurrence } from './occurrences';
-import type { Appointment } from './records';
+import { expandAppointment, type Occurrence } from './occurrences';
 import { DAYS_PER_WEEK } from './recurrence';
 import { listByReference } from './references';
 
-/** Creates a planned, standalone copy of `appointment` on each of `dates`. */
-export function createCopyChange(appointment: Appointment, dates: string[], context: ChangeContext): Change {
-  const createdAt = context.now.toISOString();
-  return dates.map((date) => {
-    const { startAt, endAt } = createOccurrence(appointment, date);
-    return putRecord('appointments', {
-      ...appointment,
-      id: context.createId(),
-      startAt,
-      endAt,
-      repeatRuleId: undefined,
-      status: 'planned',
-      createdAt,
-      updatedAt: createdAt,
-    });
-  });
+/** Returns a planned copy of `occurrence` on `date`, which does not repeat. */
+export function createCopyDraft(occurrence: Occurrence, date: string): AppointmentDraft {
+  return { ...createDraft(occurrence), date, status: 'planned' };
 }
 
 /** Returns the date on the weekday of `date`, `weekCount` weeks on. An old date counts from its latest weekday. */
@@ -30,13 +16,13 @@ export function getRebookingDate(date: string, weekCount: number, today: string)
   return addDays(date, (elapsedWeekCount + weekCount) * DAYS_PER_WEEK);
 }
 
-/** Books the same type, times, client and venue on `date`. The note concerned the earlier visit, so it is left out. */
-export function createRebookingChange(
-  appointment: Appointment,
-  date: string,
-  context: ChangeContext,
-): Change {
-  return createCopyChange({ ...appointment, note: '' }, [date], context);
+/** Books the same type, times, client and venue. The note concerned the earlier visit, so it is left out. */
+export function createRebookingDraft(
+  occurrence: Occurrence,
+  weekCount: number,
+  today: string,
+): AppointmentDraft {
+  return { ...createCopyDraft(occurrence, getRebookingDate(occurrence.date, weekCount, today)), note: '' };
 }
 
 /** Returns the client's latest occurrence that started on or before `today` and was not cancelled. */

@@ -3,8 +3,6 @@ import { z } from 'zod';
 import { MAX_INTERVAL_WEEKS, REMINDER_MINUTE_OPTIONS } from '@/constants/limits';
 import { APPOINTMENT_STATUSES, APPOINTMENT_TYPES } from '@/constants/record-kinds';
 
-import { findRecord } from './collection';
-import type { Dataset } from './dataset';
 import { countWallClockMinutes, getTimePart, getWeekday, MINUTE_MS } from './dates';
 import { dateSchema, idSchema, noteSchema, timeSchema, weekdaySchema } from './field-schemas';
 import { createTimeSpan, type Occurrence } from './occurrences';
@@ -35,9 +33,9 @@ export function isRepeating(draft: AppointmentDraft): boolean {
   return draft.weekdays.length > 0;
 }
 
-export function createDraft(dataset: Pick<Dataset, 'repeatRules'>, occurrence: Occurrence): AppointmentDraft {
+/** Without `rule`, the draft does not repeat. */
+export function createDraft(occurrence: Occurrence, rule?: RepeatRule): AppointmentDraft {
   const { appointment } = occurrence;
-  const rule = findRecord(dataset.repeatRules, appointment.repeatRuleId);
   return {
     type: appointment.type,
     date: occurrence.date,

@@ -1,6 +1,7 @@
 import { EARNING_KINDS, type EarningKind } from '@/constants/record-kinds';
 
-import { createRebookingChange, getRebookingDate } from './appointment-copies';
+import { createRebookingDraft } from './appointment-copies';
+import { createAddChange } from './appointment-edits';
 import { type Change, type ChangeContext, putRecord, removeRecord } from './change';
 import { findRecord } from './collection';
 import { markContacted } from './contact';
@@ -95,8 +96,8 @@ export function createCompletionChange(
   if (client) change.push(...recordClientVisit(appointment, client, completion, records, context));
 
   if (completion.rebookingWeeks !== null) {
-    const date = getRebookingDate(occurrence.date, completion.rebookingWeeks, toLocalDate(context.now));
-    change.push(...createRebookingChange(occurrence.appointment, date, context));
+    const draft = createRebookingDraft(occurrence, completion.rebookingWeeks, toLocalDate(context.now));
+    change.push(...createAddChange(draft, context));
   }
   return change;
 }

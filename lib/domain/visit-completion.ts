@@ -3,14 +3,14 @@ import { z } from 'zod';
 import { MAX_INTERVAL_WEEKS } from '@/constants/limits';
 import type { EarningKind } from '@/constants/record-kinds';
 
-import { createOptionalAmountInputSchema } from './amount-input';
+import { createOptionalAmountInputSchema, toAmountInput } from './amount-input';
 import { findRecord } from './collection';
 import type { Dataset } from './dataset';
 import { getDatePart, getTimePart, toLocalDateTime } from './dates';
 import { listEntries, sortEntries } from './earnings';
 import { noteSchema, timeSchema } from './field-schemas';
 import type { DecimalSeparator } from './money';
-import type { Occurrence } from './occurrences';
+import { createTimeSpan, type Occurrence } from './occurrences';
 import type { EarningEntry, Memo, Visit } from './records';
 import { listByReference } from './references';
 
@@ -21,8 +21,7 @@ export interface VisitCompletion extends Partial<Record<EarningKind, string>> {
   rebookingWeeks: number | null;
 }
 
-export interface VisitCompletionInput
-  extends Record<EarningKind, string>, Omit<VisitCompletion, EarningKind> {}
+interface VisitCompletionInput extends Record<EarningKind, string>, Omit<VisitCompletion, EarningKind> {}
 
 /** The records of an earlier completion, which completing again edits. */
 export interface CompletionRecords {
@@ -73,6 +72,25 @@ export function getRecordedCompletion(dataset: Dataset, occurrence: Occurrence):
     endTime: getTimePart(occurrence.endAt),
     rebookingWeeks: null,
   };
+}
+
+export function createCompletionInput(
+  dataset: Dataset,
+  occurrence: Occurrence,
+  decimalSeparator: DecimalSeparator,
+): VisitCompletionInput {
+  const { sales, tip, commission, ...otherValues } = getRecordedCompletion(dataset, occurrence);
+  return {
+    ...otherValues,
+    sales: toAmountInput(sales, decimalSeparator),
+    tip: toAmountInput(tip, decimalSeparator),
+    commission: toAmountInput(commission, decimalSeparator),
+  };
+}
+
+/** Tells whether the local date-time `endAt` is within the 24 hours after the start of `occurrence`. */
+export function canEndAt({ date, startAt }: Occurrence, endAt: string): boolean {
+  return createTimeSpan(date, getTimePart(startAt), getTimePart(endAt)).endAt === endAt;
 }
 
 /** Lists the entries of the night of `shift`, other than those that its own completion edits. */

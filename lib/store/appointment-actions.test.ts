@@ -1,4 +1,5 @@
 import { type AppointmentDraft, createDraft } from '@/lib/domain/appointment-draft';
+import { findRecord } from '@/lib/domain/collection';
 import { createSnapshot, type Snapshot } from '@/lib/domain/dataset';
 import { getMonthRange } from '@/lib/domain/dates';
 import { getOccurrenceKey, listOccurrences, type Occurrence } from '@/lib/domain/occurrences';
@@ -14,7 +15,7 @@ import { buildDraft, buildSeries } from '@/tests/support/calendar-builders';
 import { createTestStore } from '@/tests/support/test-store';
 
 import type { AppStore, CommitResult } from './app-store';
-import { addAppointment, copyAppointment, deleteOccurrence, editOccurrence } from './appointment-actions';
+import { addAppointment, copyOccurrence, deleteOccurrence, editOccurrence } from './appointment-actions';
 
 function getSnapshot(store: AppStore): Snapshot {
   return createSnapshot(store.state.getState().dataset);
@@ -42,7 +43,8 @@ function editOnDate(
   patch: Partial<AppointmentDraft>,
 ): Promise<CommitResult> {
   const occurrence = getOccurrence(store, date);
-  const draft = { ...createDraft(store.state.getState().dataset, occurrence), ...patch };
+  const rule = findRecord(store.state.getState().dataset.repeatRules, occurrence.appointment.repeatRuleId);
+  const draft = { ...createDraft(occurrence, rule), ...patch };
   return editOccurrence(store, getOccurrenceKey(occurrence), draft, scope);
 }
 
@@ -242,12 +244,12 @@ describe('deleteOccurrence', () => {
   });
 });
 
-describe('copyAppointment', () => {
+describe('copyOccurrence', () => {
   it('creates planned copies that keep the overnight end', async () => {
     const appointment = buildAppointment({ status: 'done' });
     const { store } = await createTestStore({ appointments: [appointment] });
 
-    await copyAppointment(store, appointment, ['2027-02-09', '2027-02-28']);
+    await copyOccurrence(store, getOccurrence(store, '2027-02-05'), ['2027-02-09', '2027-02-28']);
 
     expect(listStarts(store)).toEqual(['05 20:00 done', '09 20:00', '28 20:00']);
     expect(getOccurrence(store, '2027-02-28').endAt).toBe('2027-03-01T02:00');

@@ -1,9 +1,8 @@
-import { createCopyChange, createRebookingChange } from '@/lib/domain/appointment-copies';
+import { createCopyDraft } from '@/lib/domain/appointment-copies';
 import type { AppointmentDraft } from '@/lib/domain/appointment-draft';
 import { createAddChange, createEditChange } from '@/lib/domain/appointment-edits';
 import { createCompletionChange } from '@/lib/domain/complete-visit';
-import type { OccurrenceKey } from '@/lib/domain/occurrences';
-import type { Appointment } from '@/lib/domain/records';
+import type { Occurrence, OccurrenceKey } from '@/lib/domain/occurrences';
 import { createDeleteChange, type SeriesScope } from '@/lib/domain/series';
 import type { VisitCompletion } from '@/lib/domain/visit-completion';
 
@@ -38,18 +37,12 @@ export function completeVisit(
   return store.commit((dataset, context) => createCompletionChange(dataset, key, completion, context));
 }
 
-export function copyAppointment(
+export function copyOccurrence(
   store: AppStore,
-  appointment: Appointment,
+  occurrence: Occurrence,
   dates: string[],
 ): Promise<CommitResult> {
-  return store.commit((_dataset, context) => createCopyChange(appointment, dates, context));
-}
-
-export function rebookAppointment(
-  store: AppStore,
-  appointment: Appointment,
-  date: string,
-): Promise<CommitResult> {
-  return store.commit((_dataset, context) => createRebookingChange(appointment, date, context));
+  return store.commit((_dataset, context) =>
+    dates.flatMap((date) => createAddChange(createCopyDraft(occurrence, date), context)),
+  );
 }
