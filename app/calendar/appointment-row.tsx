@@ -5,10 +5,12 @@ import { BirthdayBadge } from '@/components/birthday-badge';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useAppState, useFormatter } from '@/hooks/use-app-store';
+import { useAppState, useFormatter, useToday } from '@/hooks/use-app-store';
+import { getNextBirthday } from '@/lib/domain/birthdays';
 import { findRecord } from '@/lib/domain/collection';
 import { getTimePart } from '@/lib/domain/dates';
 import { endsOnNextDay, type Occurrence } from '@/lib/domain/occurrences';
+import { formatBirthdayCountdown } from '@/lib/format/birthday-text';
 
 import {
   DETAIL_SEPARATOR,
@@ -24,12 +26,20 @@ export const AppointmentRow = memo(function AppointmentRow(occurrence: Occurrenc
   const { t, formatTime, formatPrivateText } = formatter;
   const { appointment, startAt, endAt } = occurrence;
   const { client, title, details } = useAppointmentText(appointment);
+  const today = useToday();
   const rule = useAppState(({ dataset }) => findRecord(dataset.repeatRules, appointment.repeatRuleId));
 
   const isOvernight = endsOnNextDay(occurrence);
   const isPlanned = appointment.status === 'planned';
   const isCancelled = appointment.status === 'cancelled';
   const hasReminder = isPlanned && appointment.reminderMinutes !== undefined;
+  // The countdown runs from today, so it would mislead on a past date or on one after the birthday.
+  const isBeforeBirthday =
+    isPlanned &&
+    client?.birthday !== undefined &&
+    occurrence.date >= today &&
+    occurrence.date <= getNextBirthday(client.birthday, today);
+  const birthdayCountdown = isBeforeBirthday && formatBirthdayCountdown(t, client.birthday, today);
   const note = formatPrivateText(appointment.note);
   const detailParts = [
     ...details,
@@ -42,6 +52,7 @@ export const AppointmentRow = memo(function AppointmentRow(occurrence: Occurrenc
     isOvernight && t('calendar.nextDay'),
     ...detailParts,
     !isPlanned && t(`calendar.statuses.${appointment.status}`),
+    birthdayCountdown && t('clients.birthday.description', { when: birthdayCountdown }),
     hasReminder && t('calendar.hasReminder'),
     note,
   ].filter(Boolean);
@@ -73,7 +84,7 @@ export const AppointmentRow = memo(function AppointmentRow(occurrence: Occurrenc
           </Text>
           {hasReminder && <Icon name="bell-outline" size={16} color="muted" />}
           {isCancelled && <Badge label={t('calendar.statuses.cancelled')} color="slate" />}
-          {client && isPlanned && <BirthdayBadge client={client} />}
+          {isBeforeBirthday && <BirthdayBadge client={client} />}
           {isOvernight && <Badge label={t('calendar.nextDay')} />}
         </View>
         <Text variant="detail" color="muted" numberOfLines={2}>

@@ -50,8 +50,12 @@ describe('createAgenda', () => {
 
     expect(listItemDates(dataset, '2027-01')).toEqual(['01-31']);
     expect(listItemDates(dataset, '2027-02')).toEqual(['02-01+']);
-    expect(countAppointments(createAgenda(dataset, getMonthRange('2027-01')).get('2027-01-31') ?? [])).toBe(1);
-    expect(countAppointments(createAgenda(dataset, getMonthRange('2027-02')).get('2027-02-01') ?? [])).toBe(0);
+    expect(countAppointments(createAgenda(dataset, getMonthRange('2027-01')).get('2027-01-31') ?? [])).toBe(
+      1,
+    );
+    expect(countAppointments(createAgenda(dataset, getMonthRange('2027-02')).get('2027-02-01') ?? [])).toBe(
+      0,
+    );
   });
 
   it('lists a cancelled appointment without counting it', () => {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { APPOINTMENT_STATUSES, EARNING_KINDS } from '@/constants/record-kinds';
 import { createNewDraft } from '@/lib/domain/appointment-defaults';
 import { createDraft } from '@/lib/domain/appointment-draft';
-import { type Collection, type Identified, listRecords } from '@/lib/domain/collection';
+import { type Collection, findRecord, type Identified, listRecords } from '@/lib/domain/collection';
 import { createSnapshot, type Dataset } from '@/lib/domain/dataset';
 import { addDays, getWeekday } from '@/lib/domain/dates';
 import { listEditScopes } from '@/lib/domain/edit-scopes';
@@ -127,7 +127,10 @@ const COMMANDS = {
     }),
   editOccurrence({ store, dataset, first, second, date, occurrence }) {
     if (!occurrence) return undefined;
-    const original = createDraft(dataset, occurrence);
+    const original = createDraft(
+      occurrence,
+      findRecord(dataset.repeatRules, occurrence.appointment.repeatRuleId),
+    );
     const edit = pickItem(
       [
         { date },
@@ -158,10 +161,8 @@ const COMMANDS = {
       endTime: '23:30',
       rebookingWeeks: second % 3 || null,
     }),
-  copyAppointment: ({ store, date, occurrence }) =>
-    occurrence && appointments.copyAppointment(store, occurrence.appointment, [date, addDays(date, 1)]),
-  rebookAppointment: ({ store, date, occurrence }) =>
-    occurrence && appointments.rebookAppointment(store, occurrence.appointment, date),
+  copyOccurrence: ({ store, date, occurrence }) =>
+    occurrence && appointments.copyOccurrence(store, occurrence, [date, addDays(date, 1)]),
   setNoContactDays: ({ store, first }) => setNoContactDays(store, 7 + first),
   setDiscreet: ({ store, first }) => setDiscreet(store, first % 2 === 0),
   updateSettings: ({ store, first }) =>
