@@ -2,11 +2,12 @@ import { countRecords } from '@/lib/domain/collection';
 import { createNoContactRefillChange } from '@/lib/domain/no-contact-reminders';
 import { planNotifications } from '@/lib/domain/notification-plan';
 import { listReminders } from '@/lib/domain/reminders';
+import { formatNotification } from '@/lib/format/reminder-text';
 import type { NotificationItem } from '@/lib/services/notifier';
 
 import type { AppState } from './app-state';
 import type { AppStore } from './app-store';
-import { getNotificationText } from './notification-text';
+import { getFormatter } from './formatter';
 import { createPendingNotifications } from './pending-notifications';
 import { createTaskQueue } from './task-queue';
 
@@ -33,10 +34,10 @@ function requiresDismissal(current: AppState, previous: AppState): boolean {
 
 function listNotificationItems(state: AppState, now: Date): NotificationItem[] {
   if (state.notificationPermission !== 'granted') return [];
-  return planNotifications(listReminders(state.dataset, now), now).map(({ id, fireAt }) => ({
+  return planNotifications(listReminders(state.dataset, now), now).map(({ id, fireAt, subject }) => ({
     id,
     fireAt,
-    ...getNotificationText(),
+    ...formatNotification(getFormatter(state), state.dataset, subject),
   }));
 }
 
