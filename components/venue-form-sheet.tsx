@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { useAppStore, useFormatter } from '@/hooks/use-app-store';
@@ -18,11 +18,9 @@ interface VenueFormSheetProps {
   /** Omit to create a venue. */
   venue?: Venue;
   onSaved?: (venueId: string) => void;
-  /** Drawn below the fields. */
-  children?: ReactNode;
 }
 
-export function VenueFormSheet({ venue, onSaved, children }: VenueFormSheetProps): ReactElement {
+export function VenueFormSheet({ venue, onSaved }: VenueFormSheetProps): ReactElement {
   const store = useAppStore();
   const { t } = useFormatter();
   const close = useCloseLayer();
@@ -60,7 +58,6 @@ export function VenueFormSheet({ venue, onSaved, children }: VenueFormSheetProps
         name="colour"
         render={({ field }) => <HuePicker value={field.value} onChange={field.onChange} />}
       />
-      {children}
     </Sheet>
   );
 }

@@ -12,6 +12,7 @@ import type { Deduction } from './records';
 import { sortByKey } from './sort-by-key';
 
 export type DeductionValues = Omit<Deduction, 'id'>;
+type DeductionInput = Omit<DeductionValues, 'venueId'> & { venueId: string | null };
 
 const listByMonth = createIndex((deduction: Deduction) => getMonth(deduction.date));
 
@@ -26,12 +27,12 @@ export function listDeductions({ deductions }: Dataset, range: DateRange): Deduc
 /** The input `amount` is typed text, and the output a stored amount. */
 export function createDeductionFormSchema(
   decimalSeparator: DecimalSeparator,
-): z.ZodType<DeductionValues, DeductionValues> {
+): z.ZodType<DeductionValues, DeductionInput> {
   return z.object({
     date: dateSchema,
     kind: z.enum(DEDUCTION_KINDS),
     amount: createAmountInputSchema(decimalSeparator),
-    venueId: idSchema.optional(),
+    venueId: idSchema.nullable().transform((id) => id ?? undefined),
     note: noteSchema,
   });
 }

@@ -7,14 +7,18 @@ import {
   getWeekday,
   padTwoDigits,
 } from './dates';
-import type { PayPeriod } from './records';
+import type { PayPeriod, Venue } from './records';
 
 const DAYS_PER_WEEK = 7;
 const MID_MONTH_CLOSING_DAY = 15;
 export const LAST_CLOSING_DAY = 31;
 
-/** The calendar month, which applies until a venue has a pay period of its own. */
-export const DEFAULT_PAY_PERIOD: PayPeriod = { kind: 'monthly', closingDay: LAST_CLOSING_DAY };
+export const CALENDAR_MONTH_PERIOD: PayPeriod = { kind: 'monthly', closingDay: LAST_CLOSING_DAY };
+
+/** The calendar month applies without a venue, and until a venue has a pay period of its own. */
+export function getPayPeriod(venue: Venue | undefined): PayPeriod {
+  return venue?.payPeriod ?? CALENDAR_MONTH_PERIOD;
+}
 
 /** A `closingDay` past the end of `month` means its last day. */
 function getClosingDate(month: string, closingDay: number): string {

@@ -1,15 +1,17 @@
 import type { EarningKind } from '@/constants/record-kinds';
 
 import type { Dataset } from './dataset';
-import { countElapsedMinutes, type DateRange, toLocalDateTime } from './dates';
+import { addDays, countElapsedMinutes, type DateRange, toLocalDateTime } from './dates';
 import { listDeductions } from './deductions';
 import { listEntries, sumByKind } from './earnings';
 import { findHourlyRate } from './hourly-rates';
 import { sumAmounts, toHundredths } from './money';
 import { listOccurrences, type Occurrence } from './occurrences';
 import type { Deduction, EarningEntry, Venue } from './records';
+import { listVenues } from './venues';
 
 const MINUTES_PER_HOUR = 60;
+const RECENT_DAY_COUNT = 31;
 
 /** The time worked at one hourly rate. `hourlyRate` is undefined for time before the venue's first rate. */
 export interface WageLine {
@@ -106,4 +108,16 @@ export function calculatePayStatement(dataset: Dataset, query: PayStatementQuery
         ? divideAndRound(takeHome * MINUTES_PER_HOUR, workedMinuteCount, roundingUnit)
         : undefined,
   };
+}
+
+/** Returns the venue whose statement opens first: where money was last logged, or else the first active one. */
+export function getInitialStatementVenueId(dataset: Dataset, today: string): string | undefined {
+  const recentEntries = listEntries(dataset, {
+    startDate: addDays(today, -RECENT_DAY_COUNT),
+    endDate: today,
+  });
+  return (
+    recentEntries.findLast(({ venueId }) => venueId !== undefined)?.venueId ??
+    listVenues(dataset).find(({ archived }) => !archived)?.id
+  );
 }
