@@ -12,7 +12,7 @@ import type { BackupScreens, BackupSheets } from '@/app/backup/routes';
 export type TabParams = {
   Calendar: { appointmentId?: string; date: string } | undefined;
   Clients: undefined;
-  Earnings: undefined;
+  Earnings: { month?: string } | undefined;
   Settings: undefined;
 };
 export type ScreenParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & LockScreens &
