@@ -4,7 +4,7 @@ import { toLocalDate } from '@/lib/domain/dates';
 import { useAppState, useFormatter, useIsPremium, useServices, useToday } from './use-app-store';
 import { useOverlays } from './use-overlays';
 
-interface Plan {
+export interface Plan {
   type: ProductType;
   /** The plan's name and, where the server supplied it, the end of the current period. */
   description: string;

@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text, type TextProps } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-app-store';
+import { useIsLocked } from '@/hooks/use-lock';
 import { useCloseLayer } from '@/hooks/use-overlays';
 
 /** The header does not scroll, so larger text would leave a small phone no room for the plans. */
@@ -23,6 +24,7 @@ interface PaywallHeaderProps {
 export function PaywallHeader({ title, message, titleRef }: PaywallHeaderProps): ReactElement {
   const { t } = useFormatter();
   const insets = useSafeAreaInsets();
+  const isLocked = useIsLocked();
   const close = useCloseLayer();
   const textProps = {
     color: 'onBrand',
@@ -31,7 +33,7 @@ export function PaywallHeader({ title, message, titleRef }: PaywallHeaderProps):
   } as const;
   return (
     <View style={{ paddingTop: insets.top }}>
-      <StatusBar style="light" />
+      {!isLocked && <StatusBar style="light" />}
       <BrandGradient />
       <View className="w-full max-w-content gap-1 self-center px-3.5 pb-4 pt-1.5">
         <View className="flex-row items-center justify-between">

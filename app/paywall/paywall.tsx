@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +8,7 @@ import { FREE_CLIENT_LIMIT, FREE_VENUE_LIMIT } from '@/constants/limits';
 import type { SheetParams } from '@/constants/routes';
 import { useFormatter } from '@/hooks/use-app-store';
 import { useCloseLayer } from '@/hooks/use-overlays';
-import { usePlan, useSubscriptionsLink } from '@/hooks/use-plan';
+import { useSubscriptionsLink } from '@/hooks/use-plan';
 
 import { BenefitList } from './benefit-list';
 import { OutcomeNotice } from './outcome-notice';
@@ -22,23 +22,32 @@ export function Paywall({ reason }: SheetParams['Paywall']): ReactElement {
   const insets = useSafeAreaInsets();
   const close = useCloseLayer();
   const openSubscriptions = useSubscriptionsLink();
-  const plan = usePlan();
   const checkout = useCheckout();
+  const { plan } = checkout;
+  const scrollRef = useRef<ScrollView>(null);
 
   const title = plan ? t('paywall.ownedTitle') : t(`paywall.reasons.${reason}.title`);
   const limits = { clientLimit: FREE_CLIENT_LIMIT, venueLimit: FREE_VENUE_LIMIT };
   const message = plan?.description ?? t(`paywall.reasons.${reason}.message`, limits);
   const notice = checkout.outcome && <OutcomeNotice outcome={checkout.outcome} />;
 
+  function revealNotice(): void {
+    if (notice) scrollRef.current?.scrollToEnd();
+  }
+
   return (
     <FullScreenLayer title={t('paywall.name')}>
       {(titleRef) => (
         <>
           <PaywallHeader title={title} message={message} titleRef={titleRef} />
-          <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom + 4 }}>
+          <ScrollView
+            ref={scrollRef}
+            onContentSizeChange={revealNotice}
+            contentContainerStyle={{ paddingBottom: insets.bottom + 4 }}
+          >
             <View className="w-full max-w-content gap-3 self-center px-gutter pt-4">
               <BenefitList />
-              {plan && <Button label={t('common.done')} onPress={close} />}
+              {plan?.type === 'lifetime' && <Button label={t('common.done')} onPress={close} />}
               {plan && plan.type !== 'lifetime' && (
                 <Button
                   label={t('paywall.manageSubscription')}
@@ -47,11 +56,7 @@ export function Paywall({ reason }: SheetParams['Paywall']): ReactElement {
                   onPress={openSubscriptions}
                 />
               )}
-              {plan?.type === 'lifetime' ? (
-                notice
-              ) : (
-                <PlanPicker isSubscriber={plan !== undefined} checkout={checkout} notice={notice} />
-              )}
+              {plan?.type === 'lifetime' ? notice : <PlanPicker checkout={checkout} notice={notice} />}
               <PaywallLinks checkout={checkout} />
             </View>
           </ScrollView>

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
+import { SectionLabel } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import type { ProductId } from '@/constants/products';
 import { useFormatter } from '@/hooks/use-app-store';
@@ -17,23 +18,24 @@ import type { Checkout } from './use-checkout';
 import { useProducts } from './use-products';
 
 interface PlanPickerProps {
-  isSubscriber: boolean;
   checkout: Checkout;
   /** Drawn directly above the button, where the user is looking. */
   notice: ReactNode;
 }
 
-export function PlanPicker({ isSubscriber, checkout, notice }: PlanPickerProps): ReactElement {
+export function PlanPicker({ checkout, notice }: PlanPickerProps): ReactElement {
   const { t } = useFormatter();
   const { colors } = useTheme();
   const { result, retry } = useProducts();
   const [selectedId, setSelectedId] = useState<ProductId>();
 
+  const isSubscriber = checkout.plan !== undefined;
   const products = result.status === 'loaded' ? listPurchasableProducts(result.products, isSubscriber) : [];
   const selectedProduct = products.find(({ id }) => id === selectedId) ?? products.at(0);
 
   return (
     <>
+      {isSubscriber && <SectionLabel title={t('paywall.switchToLifetime')} />}
       {result.status === 'loading' && (
         <Card className="min-h-[208px] items-center justify-center gap-3">
           <ActivityIndicator aria-hidden color={colors.primary} />

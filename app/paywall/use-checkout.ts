@@ -1,48 +1,64 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { ProductId } from '@/constants/products';
 import { useAppStore, useFormatter } from '@/hooks/use-app-store';
 import { useCloseLayer, useOverlays } from '@/hooks/use-overlays';
-import { usePlan } from '@/hooks/use-plan';
+import { type Plan, usePlan } from '@/hooks/use-plan';
 import { type BillingOutcome, purchasePremium, restorePremium } from '@/lib/store/purchase-actions';
 
-export type UnsuccessfulOutcome = Exclude<BillingOutcome, 'purchased' | 'restored'>;
+type SuccessfulOutcome = 'purchased' | 'restored';
+export type UnsuccessfulOutcome = Exclude<BillingOutcome, SuccessfulOutcome>;
 
 export interface Checkout {
+  /** Stays undefined for a user who was free at mount, so that the Paywall does not change as it closes. */
+  plan: Plan | undefined;
   activeTask: 'purchase' | 'restore' | undefined;
-  /** How the last task ended. It clears when the plan changes, as it does after an approval. */
   outcome: UnsuccessfulOutcome | undefined;
   buyProduct(productId: ProductId): Promise<void>;
   restorePurchases(): Promise<void>;
 }
 
-/** Success closes the Paywall, which uncovers the screen or the draft that opened it. */
+/** Gaining Premium closes the Paywall, which uncovers the screen or the draft that opened it. */
 export function useCheckout(): Checkout {
   const store = useAppStore();
   const { t } = useFormatter();
   const { showToast } = useOverlays();
   const close = useCloseLayer();
-  const planType = usePlan()?.type;
+  const plan = usePlan();
+  const [initialPlanType] = useState(plan?.type);
   const [activeTask, setActiveTask] = useState<Checkout['activeTask']>();
-  const [lastResult, setLastResult] = useState<{ outcome: UnsuccessfulOutcome; planType: typeof planType }>();
+  const [outcome, setOutcome] = useState<UnsuccessfulOutcome>();
 
+  function finishCheckout(result: SuccessfulOutcome): void {
+    store.services.haptics.play('success');
+    close();
+    showToast({ message: t(`paywall.outcomes.${result}`) });
+  }
+
+  /** After a success the task stays active, which keeps the buttons disabled while the Paywall closes. */
   async function runTask(
     task: Checkout['activeTask'],
     getOutcome: () => Promise<BillingOutcome>,
   ): Promise<void> {
     setActiveTask(task);
-    setLastResult(undefined);
-    const outcome = await getOutcome();
+    setOutcome(undefined);
+    const result = await getOutcome();
+    if (result === 'purchased' || result === 'restored') return finishCheckout(result);
     setActiveTask(undefined);
-    if (outcome !== 'purchased' && outcome !== 'restored') return setLastResult({ outcome, planType });
-    store.services.haptics.play('success');
-    close();
-    showToast({ message: t(`paywall.outcomes.${outcome}`) });
+    setOutcome(result);
   }
 
+  // A pending purchase is approved, or a background check finds one.
+  const hasGainedPlan = !activeTask && plan !== undefined && plan.type !== initialPlanType;
+  const handleGainedPlan = useEffectEvent(() => finishCheckout('purchased'));
+  useEffect(() => {
+    if (hasGainedPlan) handleGainedPlan();
+  }, [hasGainedPlan]);
+
   return {
+    plan: initialPlanType && plan,
     activeTask,
-    outcome: lastResult?.planType === planType ? lastResult?.outcome : undefined,
+    outcome,
     buyProduct: (productId) => runTask('purchase', () => purchasePremium(store, productId)),
     restorePurchases: () => runTask('restore', () => restorePremium(store)),
   };
