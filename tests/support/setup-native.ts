@@ -13,3 +13,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The icon font counts as loaded, so that icons do not update after a test's first render.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
+// @exodus/bytes takes a global Buffer for proof of Node, and would then use Expo's UTF-8-only TextDecoder for
+// every encoding. Hermes has no Buffer, so the library is loaded without one, and runs its Hermes code.
+const { Buffer: nodeBuffer } = globalThis;
+Object.assign(globalThis, { Buffer: undefined });
+jest.requireActual('@exodus/bytes/encoding.js');
+Object.assign(globalThis, { Buffer: nodeBuffer });
