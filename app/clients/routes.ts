@@ -1,7 +1,20 @@
 import type { Registry } from '@/constants/routes';
 
-export type ClientsScreens = { ClientDetail: { clientId: string } };
-export type ClientsSheets = { ClientEditor: { clientId?: string } };
+import { ClientDetailScreen } from './client-detail-screen';
+import { ClientEditorSheet } from './client-editor-sheet';
+import { MemoEditorSheet } from './memo-editor-sheet';
+import { VisitEditorSheet } from './visit-editor-sheet';
 
-export const clientsScreens: Registry<ClientsScreens, 'screen'> = {};
-export const clientsSheets: Registry<ClientsSheets, 'sheet'> = {};
+export type ClientsScreens = { ClientDetail: { clientId: string } };
+export type ClientsSheets = {
+  ClientEditor: { clientId?: string };
+  MemoEditor: { clientId: string; memoId?: string };
+  VisitEditor: { clientId: string; visitId?: string };
+};
+
+export const clientsScreens: Registry<ClientsScreens, 'screen'> = { ClientDetail: () => ClientDetailScreen };
+export const clientsSheets: Registry<ClientsSheets, 'sheet'> = {
+  ClientEditor: () => ClientEditorSheet,
+  MemoEditor: () => MemoEditorSheet,
+  VisitEditor: () => VisitEditorSheet,
+};

@@ -66,6 +66,10 @@ it.each([
   expect(parseForm({ drinks: { items: ['Oolong'], draft } }).data?.drinks).toEqual(expected);
 });
 
+it('drops a topic that was emptied', () => {
+  expect(parseForm({ topics: { items: [' ', 'Golf'], draft: '' } }).data?.topics).toEqual(['Golf']);
+});
+
 it('refuses a topic that is too long', () => {
   expect(listIssues({ topics: { items: [], draft: 'a'.repeat(201) } })).toEqual([
     'topics: validation.tooLong:200',

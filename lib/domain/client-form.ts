@@ -42,16 +42,19 @@ function reportIssue(context: z.RefinementCtx, message: string): never {
   return z.NEVER;
 }
 
-/** Gives the items with the draft appended, unless it is blank or already among them. */
+/** Gives the items and the draft as one list, without blank or repeated tags. */
 export const tagInputSchema = z
   .object({ items: z.array(z.string()), draft: z.string() })
   .transform(({ items, draft }, context): string[] => {
-    const tag = tagSchema.safeParse(draft);
-    if (!tag.success) return reportIssue(context, tag.error.issues[0].message);
-    const searchText = normalizeSearchText(tag.data);
-    if (searchText === '' || items.some((item) => normalizeSearchText(item) === searchText)) return items;
-    if (items.length >= MAX_TAG_COUNT) return reportIssue(context, `validation.tooMany:${MAX_TAG_COUNT}`);
-    return [...items, tag.data];
+    const tags = new Map<string, string>();
+    for (const text of [...items, draft]) {
+      const tag = tagSchema.safeParse(text);
+      if (!tag.success) return reportIssue(context, tag.error.issues[0].message);
+      const searchText = normalizeSearchText(tag.data);
+      if (searchText !== '' && !tags.has(searchText)) tags.set(searchText, tag.data);
+    }
+    if (tags.size > MAX_TAG_COUNT) return reportIssue(context, `validation.tooMany:${MAX_TAG_COUNT}`);
+    return [...tags.values()];
   });
 
 /** Returns undefined for blank text and NaN for anything but digits. */

@@ -7,7 +7,7 @@ import {
   type DatasetOverrides,
 } from '@/tests/support/builders';
 
-import { type HistoryEntry, listUpcomingOccurrences, listVisitHistory, sumSpent } from './client-history';
+import { type HistoryEntry, listUpcomingEntries, listVisitHistory, sumSpent } from './client-history';
 import type { Appointment } from './records';
 
 const NOW = '2027-02-15T19:00';
@@ -27,7 +27,7 @@ function listHistory(overrides: DatasetOverrides): HistoryEntry[] {
 }
 
 function listUpcomingDates(overrides: DatasetOverrides): string[] {
-  return listUpcomingOccurrences(buildDataset(overrides), 'client-1', NOW).map(({ date }) => date);
+  return listUpcomingEntries(buildDataset(overrides), 'client-1', NOW).map(({ at }) => at.slice(0, 10));
 }
 
 it('lists past occurrences and manual visits, newest first', () => {

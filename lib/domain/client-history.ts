@@ -6,7 +6,7 @@ import type { Visit } from './records';
 import { listByReference } from './references';
 import { sortByKey } from './sort-by-key';
 
-/** One row of the visit history. It has an occurrence, a visit record, or both. */
+/** One past or upcoming meeting with a client. It has an occurrence, a visit record, or both. */
 export interface HistoryEntry {
   key: string;
   at: string;
@@ -38,6 +38,12 @@ function listClientOccurrences(
     );
 }
 
+function createAppointmentEntry(occurrence: Occurrence, visit?: Visit): HistoryEntry {
+  const { appointment, date, startAt } = occurrence;
+  const venueId = appointment.venueId ?? visit?.venueId;
+  return { key: `${appointment.id}/${date}`, at: startAt, venueId, occurrence, visit };
+}
+
 /**
  * Lists the client's appointments that started by the local date-time `now` and their recorded visits, newest
  * first. A visit and the appointment that it records are one entry.
@@ -51,12 +57,9 @@ export function listVisitHistory(
   const visitByAppointmentId = new Map(visits.map((visit) => [visit.appointmentId, visit]));
   const appointmentEntries = listClientOccurrences(dataset, clientId, EARLIEST_DATE, () => getDatePart(now))
     .filter((occurrence) => occurrence.startAt <= now)
-    .map((occurrence): HistoryEntry => {
-      const { appointment, date, startAt } = occurrence;
-      const visit = visitByAppointmentId.get(appointment.id);
-      const venueId = appointment.venueId ?? visit?.venueId;
-      return { key: `${appointment.id}/${date}`, at: startAt, venueId, occurrence, visit };
-    });
+    .map((occurrence) =>
+      createAppointmentEntry(occurrence, visitByAppointmentId.get(occurrence.appointment.id)),
+    );
 
   const joinedVisits = new Set(appointmentEntries.map(({ visit }) => visit));
   const visitEntries = visits
@@ -71,14 +74,14 @@ export function sumSpent(history: readonly HistoryEntry[]): number {
 }
 
 /** Lists the client's occurrences that start after the local date-time `now`, earliest first. */
-export function listUpcomingOccurrences(dataset: Schedule, clientId: string, now: string): Occurrence[] {
+export function listUpcomingEntries(dataset: Schedule, clientId: string, now: string): HistoryEntry[] {
   const today = getDatePart(now);
   const defaultEndDate = addDays(today, UPCOMING_DAY_COUNT);
   const occurrences = listClientOccurrences(dataset, clientId, today, (appointmentDate) =>
     appointmentDate > today ? addDays(appointmentDate, UPCOMING_DAY_COUNT) : defaultEndDate,
   );
-  return sortByKey(
-    occurrences.filter(({ startAt }) => startAt > now),
-    ({ startAt }) => startAt,
-  );
+  const entries = occurrences
+    .filter(({ startAt }) => startAt > now)
+    .map((occurrence) => createAppointmentEntry(occurrence));
+  return sortByKey(entries, ({ at }) => at);
 }
