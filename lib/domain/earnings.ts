@@ -5,6 +5,7 @@ import type { Dataset } from './dataset';
 import { type DateRange, getMonth, isDateInRange, listMonths } from './dates';
 import { sumAmounts, toHundredths } from './money';
 import type { EarningEntry } from './records';
+import { sortByKey } from './sort-by-key';
 
 /** Totals are in hundredths. */
 export interface EarningDay {
@@ -20,13 +21,9 @@ export function listMonthEntries({ earnings }: Pick<Dataset, 'earnings'>, month:
   return listByMonth(earnings, month);
 }
 
-function getSortKey(entry: EarningEntry): string {
-  return entry.date + entry.createdAt + entry.id;
-}
-
 /** Orders entries by date, then by when they were logged. */
 export function sortEntries(entries: readonly EarningEntry[]): EarningEntry[] {
-  return [...entries].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+  return sortByKey(entries, ({ date, createdAt, id }) => date + createdAt + id);
 }
 
 /** Lists the entries dated in `range`, oldest first. */

@@ -3,6 +3,7 @@ import type { Dataset } from './dataset';
 import { addDays, countDaysBetween, getDatePart, getMonthRange } from './dates';
 import { listOccurrences } from './occurrences';
 import type { MonthlyGoal } from './records';
+import { sortByKey } from './sort-by-key';
 
 /** Amounts are in hundredths. */
 export type GoalPace =
@@ -19,10 +20,8 @@ export interface RemainingTime {
 
 /** Returns the goal of `month` or, when it has none, the latest earlier goal. */
 export function findGoal({ goals }: Pick<Dataset, 'goals'>, month: string): MonthlyGoal | undefined {
-  return listRecords(goals)
-    .filter((goal) => goal.month <= month)
-    .sort((first, second) => (first.month < second.month ? -1 : 1))
-    .pop();
+  const applicableGoals = listRecords(goals).filter((goal) => goal.month <= month);
+  return sortByKey(applicableGoals, (goal) => goal.month).at(-1);
 }
 
 /** Returns a whole percentage, rounded down so that it is 100 only when `total` has reached `goalAmount`. */
@@ -31,7 +30,11 @@ export function getGoalPercent(total: number, goalAmount: number): number {
 }
 
 /** A planned shift remains until it ends, and belongs to the month in which it starts. `now` is a local date-time. */
-export function getRemainingTime(dataset: Dataset, month: string, now: string): RemainingTime {
+export function getRemainingTime(
+  dataset: Pick<Dataset, 'appointments' | 'repeatRules'>,
+  month: string,
+  now: string,
+): RemainingTime {
   const { startDate, endDate } = getMonthRange(month);
   const today = getDatePart(now);
   if (endDate < addDays(today, -1)) return { shiftCount: 0, dayCount: 0 };

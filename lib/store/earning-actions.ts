@@ -12,6 +12,8 @@ export function saveEntry(store: AppStore, fields: EntryFields, entryId?: string
       putRecord('earnings', {
         ...fields,
         id: stored?.id ?? createId(),
+        venueId: fields.venueId ?? undefined,
+        clientId: fields.clientId ?? undefined,
         appointmentId: stored?.appointmentId,
         payoutStatus: fields.kind === 'commission' ? fields.payoutStatus : undefined,
         createdAt: stored?.createdAt ?? now.toISOString(),

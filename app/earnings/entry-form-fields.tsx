@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+
+import { ClientField } from '@/components/client-field';
+import { DatePickerSheet } from '@/components/pickers/date-picker-sheet';
+import { ListCard } from '@/components/ui/card';
+import { ChipGroup } from '@/components/ui/chip';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { ListRow, SwitchRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { VenueField } from '@/components/venue-field';
+import { EARNING_KIND_STYLES } from '@/constants/earning-kinds';
+import { EARNING_KINDS, type EarningKind } from '@/constants/record-kinds';
+import { useFormatter } from '@/hooks/use-app-store';
+import { useOverlays } from '@/hooks/use-overlays';
+import { getTimePart } from '@/lib/domain/dates';
+import type { EntryFields } from '@/lib/domain/earning-form';
+import type { Occurrence } from '@/lib/domain/occurrences';
+
+import { AmountField } from './amount-field';
+
+function OvernightNotice({ occurrence }: { occurrence: Occurrence }): ReactElement {
+  const { t, formatDay, formatTime } = useFormatter();
+  return (
+    <Notice
+      icon="weather-night"
+      title={t('earnings.entry.overnightTitle', { day: formatDay(occurrence.date) })}
+      message={t('earnings.entry.overnightMessage', {
+        type: t(`calendar.types.${occurrence.appointment.type}`),
+        startTime: formatTime(getTimePart(occurrence.startAt)),
+        endTime: formatTime(getTimePart(occurrence.endAt)),
+      })}
+    />
+  );
+}
+
+interface EntryFormFieldsProps {
+  form: UseFormReturn<EntryFields>;
+  isNew: boolean;
+  occurrence: Occurrence | undefined;
+}
+
+export function EntryFormFields({ form, isNew, occurrence }: EntryFormFieldsProps): ReactElement {
+  const { t, formatDay } = useFormatter();
+  const { openPicker } = useOverlays();
+  const { control } = form;
+  const kind = useController({ control, name: 'kind' }).field;
+  const date = useController({ control, name: 'date' }).field;
+  const venueId = useController({ control, name: 'venueId' }).field;
+  const clientId = useController({ control, name: 'clientId' }).field;
+  const payoutStatus = useController({ control, name: 'payoutStatus' }).field;
+
+  function selectKind(value: EarningKind): void {
+    kind.onChange(value);
+    if (form.getValues('amount') === '') form.setFocus('amount');
+  }
+
+  return (
+    <>
+      <ChipGroup
+        label={t('earnings.entry.kind')}
+        options={EARNING_KINDS.map((value) => ({
+          value,
+          label: t(`earnings.kinds.${value}`),
+          icon: EARNING_KIND_STYLES[value].icon,
+          iconColor: EARNING_KIND_STYLES[value].hue,
+        }))}
+        value={kind.value}
+        onChange={selectKind}
+      />
+      <AmountField control={control} name="amount" label={t('amount.label')} autoFocus={isNew} />
+      {occurrence?.date === date.value && <OvernightNotice occurrence={occurrence} />}
+      <ListCard>
+        {kind.value === 'commission' && (
+          <SwitchRow
+            variant="field"
+            icon="cash-check"
+            title={t('earnings.payoutStatuses.paid')}
+            subtitle={t('earnings.entry.paidHint')}
+            isSelected={payoutStatus.value === 'paid'}
+            onPress={() => payoutStatus.onChange(payoutStatus.value === 'paid' ? 'pending' : 'paid')}
+          />
+        )}
+        <ListRow
+          variant="field"
+          icon="calendar-outline"
+          title={t('common.date')}
+          value={formatDay(date.value)}
+          onPress={() =>
+            openPicker(
+              <DatePickerSheet title={t('common.date')} date={date.value} onSelect={date.onChange} />,
+            )
+          }
+        />
+        <VenueField venueId={venueId.value ?? undefined} onChange={(id) => venueId.onChange(id ?? null)} />
+        <ClientField
+          clientId={clientId.value ?? undefined}
+          onChange={(id) => clientId.onChange(id ?? null)}
+        />
+      </ListCard>
+      <FormTextField control={control} name="note" label={t('common.note')} multiline />
+    </>
+  );
+}

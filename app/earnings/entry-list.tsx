@@ -1,0 +1,97 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, type ReactElement, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+
+import { LIST_CONTENT_STYLE } from '@/components/screen';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { SectionLabel } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { useFormatter } from '@/hooks/use-app-store';
+import { useOverlays } from '@/hooks/use-overlays';
+import { groupEntriesByDay } from '@/lib/domain/earnings';
+import type { EarningEntry } from '@/lib/domain/records';
+
+import { EntryRow } from './entry-row';
+
+type ListItem =
+  | { type: 'day'; date: string; total: number }
+  | { type: 'entry'; entry: EarningEntry; isFirst: boolean; isLast: boolean };
+
+function createListItems(monthEntries: EarningEntry[]): ListItem[] {
+  return groupEntriesByDay(monthEntries).flatMap(({ date, total, entries }): ListItem[] => [
+    { type: 'day', date, total },
+    ...entries.map((entry, index) => ({
+      type: 'entry' as const,
+      entry,
+      isFirst: index === 0,
+      isLast: index === entries.length - 1,
+    })),
+  ]);
+}
+
+const DayHeader = memo(function DayHeader({ date, total }: { date: string; total: number }): ReactElement {
+  const { formatAmount, formatDay } = useFormatter();
+  return (
+    <View className="pb-2 pt-3">
+      <SectionLabel
+        title={formatDay(date)}
+        trailing={
+          <Text variant="detailStrong" color="muted" isTabular>
+            {formatAmount(total)}
+          </Text>
+        }
+      />
+    </View>
+  );
+});
+
+function renderItem({ item }: { item: ListItem }): ReactElement {
+  return item.type === 'day' ? (
+    <DayHeader date={item.date} total={item.total} />
+  ) : (
+    <EntryRow entry={item.entry} isFirst={item.isFirst} isLast={item.isLast} />
+  );
+}
+
+function EmptyMonth(): ReactElement {
+  const { t } = useFormatter();
+  const { openSheet } = useOverlays();
+  return (
+    <EmptyState icon="wallet-outline" message={t('earnings.empty')}>
+      <Button
+        size="inline"
+        icon="plus"
+        label={t('earnings.emptyAction')}
+        onPress={() => openSheet('EntryEditor', {})}
+      />
+    </EmptyState>
+  );
+}
+
+interface EntryListProps {
+  entries: EarningEntry[];
+  header: ReactElement;
+}
+
+/** A month's entries by day, newest first. */
+export function EntryList({ entries, header }: EntryListProps): ReactElement {
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const items = useMemo(() => createListItems(entries), [entries]);
+  useScrollToTop(listRef);
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => (item.type === 'day' ? item.date : item.entry.id)}
+      getItemType={(item) => item.type}
+      // Anchoring the old first row would scroll a new entry, and the total, out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={EmptyMonth}
+      contentContainerStyle={LIST_CONTENT_STYLE}
+    />
+  );
+}

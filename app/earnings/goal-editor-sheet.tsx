@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { Sheet } from '@/components/overlays/sheet';
+import { Button } from '@/components/ui/button';
+import type { SheetParams } from '@/constants/routes';
+import { useAppStore, useFormatter } from '@/hooks/use-app-store';
+import { useCloseLayer } from '@/hooks/use-overlays';
+import { useResultReport } from '@/hooks/use-result-report';
+import { toAmountInput } from '@/lib/domain/amount-input';
+import { createGoalFormSchema, type GoalFields } from '@/lib/domain/earning-form';
+import { findGoal } from '@/lib/domain/goals';
+import { deleteGoal, saveGoal } from '@/lib/store/earning-actions';
+
+import { AmountField } from './amount-field';
+
+export function GoalEditorSheet({ month }: SheetParams['GoalEditor']): ReactElement {
+  const store = useAppStore();
+  const { t, deviceLocale, formatMonth } = useFormatter();
+  const close = useCloseLayer();
+  const reportResult = useResultReport();
+  const [goal] = useState(() => findGoal(store.state.getState().dataset, month));
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(createGoalFormSchema(deviceLocale.decimalSeparator)),
+    defaultValues: { amount: toAmountInput(goal?.amount, deviceLocale.decimalSeparator) },
+  });
+
+  async function submitGoal({ amount }: GoalFields): Promise<void> {
+    if (reportResult(await saveGoal(store, month, amount), { message: t('earnings.goal.saved') })) close();
+  }
+
+  async function removeGoal(): Promise<void> {
+    if (reportResult(await deleteGoal(store, month), { message: t('earnings.goal.removed'), canUndo: true }))
+      close();
+  }
+
+  return (
+    <Sheet
+      title={t('earnings.goal.title', { month: formatMonth(month) })}
+      hasUnsavedChanges={formState.isDirty}
+      footer={
+        <View className="flex-row gap-2">
+          {goal?.month === month && (
+            <Button
+              variant="destructive"
+              label={t('earnings.goal.remove')}
+              onPress={removeGoal}
+              className="flex-1"
+            />
+          )}
+          <Button label={t('common.save')} onPress={() => handleSubmit(submitGoal)()} className="flex-1" />
+        </View>
+      }
+    >
+      <AmountField
+        control={control}
+        name="amount"
+        label={t('earnings.goal.label')}
+        hint={t('earnings.goal.hint')}
+        autoFocus
+      />
+    </Sheet>
+  );
+}
