@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 
+import { AmountField } from '@/components/amount-field';
 import { ClientField } from '@/components/client-field';
 import { DatePickerSheet } from '@/components/pickers/date-picker-sheet';
 import { ListCard } from '@/components/ui/card';
@@ -16,8 +17,6 @@ import { useOverlays } from '@/hooks/use-overlays';
 import { getTimePart } from '@/lib/domain/dates';
 import type { EntryFields } from '@/lib/domain/earning-form';
 import type { Occurrence } from '@/lib/domain/occurrences';
-
-import { AmountField } from './amount-field';
 
 function OvernightNotice({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const { t, formatDay, formatTime } = useFormatter();

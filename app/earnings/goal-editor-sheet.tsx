@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { AmountField } from '@/components/amount-field';
 import { Sheet } from '@/components/overlays/sheet';
 import { Button } from '@/components/ui/button';
 import type { SheetParams } from '@/constants/routes';
@@ -13,8 +14,6 @@ import { toAmountInput } from '@/lib/domain/amount-input';
 import { createGoalFormSchema, type GoalFields } from '@/lib/domain/earning-form';
 import { findGoal } from '@/lib/domain/goals';
 import { deleteGoal, saveGoal } from '@/lib/store/earning-actions';
-
-import { AmountField } from './amount-field';
 
 export function GoalEditorSheet({ month }: SheetParams['GoalEditor']): ReactElement {
   const store = useAppStore();

@@ -12,8 +12,8 @@ const entryFieldsSchema = z.object({
   kind: z.enum(EARNING_KINDS),
   amount: z.string(),
   /** Null means none: react-hook-form reads undefined as the default value. */
-  venueId: idSchema.nullable(),
-  clientId: idSchema.nullable(),
+  venueId: idSchema.nullish(),
+  clientId: idSchema.nullish(),
   /** The form keeps it for every kind, and only a commission stores it. */
   payoutStatus: z.enum(['pending', 'paid']),
   note: noteSchema,

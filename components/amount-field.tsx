@@ -5,16 +5,18 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-app-store';
 
-interface AmountFieldProps<Values extends FieldValues> {
-  control: Control<Values>;
+interface AmountFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
   label: string;
   hint?: string;
-  autoFocus: boolean;
+  autoFocus?: boolean;
 }
 
 /** The main field of a form: large digits beside the currency code. */
-export function AmountField<Values extends FieldValues>(props: AmountFieldProps<Values>): ReactElement {
+export function AmountField<Values extends FieldValues, Output>(
+  props: AmountFieldProps<Values, Output>,
+): ReactElement {
   const { currency } = useFormatter();
   return (
     <FormTextField
