@@ -82,15 +82,15 @@ function CompletionForm({ occurrence }: { occurrence: Occurrence }): ReactElemen
       <FormTextField
         {...amountProps}
         name="sales"
-        label={t(hasClient ? 'calendar.completion.spent' : 'calendar.completion.sales')}
+        label={t(hasClient ? 'calendar.completion.spent' : 'earnings.kinds.sales')}
         isLarge={!isShift}
       />
       <View className="flex-row gap-2">
-        <FormTextField {...amountProps} name="tip" label={t('calendar.completion.tip')} className="flex-1" />
+        <FormTextField {...amountProps} name="tip" label={t('earnings.kinds.tip')} className="flex-1" />
         <FormTextField
           {...amountProps}
           name="commission"
-          label={t('calendar.completion.commission')}
+          label={t('earnings.kinds.commission')}
           className="flex-1"
         />
       </View>

@@ -54,7 +54,7 @@ export function ShiftSummary({ shift, endTime, onChangeEndTime }: ShiftSummaryPr
             <ListCard>
               {entries.map(({ id, kind, amount, clientId }) => {
                 const client = findRecord(dataset.clients, clientId);
-                const kindName = t(`calendar.completion.${kind}`);
+                const kindName = t(`earnings.kinds.${kind}`);
                 const title = client
                   ? `${kindName}${DETAIL_SEPARATOR}${formatClientName(client.name)}`
                   : kindName;

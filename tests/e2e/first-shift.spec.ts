@@ -3,12 +3,13 @@ import { expect } from '@playwright/test';
 import { findControl, pressControls, test } from '../support/preview-page';
 import { enterPasscode } from '../support/unlock-preview';
 
-const PASSCODE = '270205';
+const PASSCODE = '2705';
 
 test('a new user books a weekly overnight shift and finds it after a relaunch', async ({ page }) => {
   await page.goto('/?now=2027-02-05T09:00');
   await pressControls(page, 'Get started');
   await enterPasscode(page, PASSCODE);
+  await pressControls(page, 'Continue');
   await expect(page.getByText('Enter it again')).toBeVisible();
   await enterPasscode(page, PASSCODE);
   await pressControls(page, 'Not now', 'Allow notifications');

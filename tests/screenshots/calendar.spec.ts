@@ -71,10 +71,10 @@ defineScenario('complete visit', async ({ page, parameters, capture, t, formatFu
   await pressControls(page, getCompleteLabel('Kenta Mori'));
   await capture('complete-visit');
   await enterText(page, t('calendar.completion.spent'), '640');
-  await enterText(page, t('calendar.completion.tip'), '1,2,3');
+  await enterText(page, t('earnings.kinds.tip'), '1,2,3');
   await pressControls(page, t('calendar.rebooking.title'), t('calendar.completion.submit'));
   await capture('complete-visit-error');
-  await enterText(page, t('calendar.completion.tip'), '80');
+  await enterText(page, t('earnings.kinds.tip'), '80');
   await pressControls(page, t('calendar.completion.submit'));
   await findControl(page, t('common.undo')).waitFor();
   await capture('complete-visit-saved');
