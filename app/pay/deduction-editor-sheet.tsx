@@ -90,7 +90,7 @@ export function DeductionEditorSheet({
       <FormTextField
         control={control}
         name="amount"
-        label={t('pay.deductions.amount')}
+        label={t('amount.label')}
         inputMode="decimal"
         isLarge
         autoFocus={!deduction}

@@ -75,10 +75,14 @@ export function IncomeSection({ statement, venue }: IncomeSectionProps): ReactEl
             amount={totalsByKind.sales}
           />
         )}
-        <StatementRow {...EARNING_KIND_STYLES.tip} title={t('pay.tips')} amount={totalsByKind.tip} />
+        <StatementRow
+          {...EARNING_KIND_STYLES.tip}
+          title={t('earnings.kindTotals.tip')}
+          amount={totalsByKind.tip}
+        />
         <StatementRow
           {...EARNING_KIND_STYLES.commission}
-          title={t('pay.commission')}
+          title={t('earnings.kindTotals.commission')}
           subtitle={
             hasPendingCommissions
               ? t('pay.pendingDetail', { amount: formatAmount(sumAmounts(pendingCommissions)) })
