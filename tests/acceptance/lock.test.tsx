@@ -170,7 +170,7 @@ describe('changing the passcode', () => {
     await enterPasscode('97531');
     await pressControl('Continue');
     await enterPasscode('97531');
-    expect(screen.getByText('Passcode changed')).toBeVisible();
+    expect(screen.getByText('Passcode changed')).toBeOnTheScreen();
 
     await leaveAndReturn(services, 1000);
     await enterPasscode('97531');
