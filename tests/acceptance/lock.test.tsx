@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '@/dev/fakes/fake-services';
 
-import { buildClient, type DatasetOverrides } from '../support/builders';
+import { buildAppointment, buildClient, type DatasetOverrides } from '../support/builders';
 import {
   createOnboardedServices,
   enterPasscode,
@@ -83,9 +83,13 @@ describe('passcode', () => {
 });
 
 describe('biometrics', () => {
-  it('stays locked after a cancelled prompt and two presses of Back', async () => {
+  it('stays locked, with nothing private shown, after a cancelled prompt and two presses of Back', async () => {
     const services = await launchLocked(
-      WITH_BIOMETRICS,
+      {
+        ...WITH_BIOMETRICS,
+        clients: [buildClient()],
+        appointments: [buildAppointment({ clientId: 'client-1' })],
+      },
       ({ biometrics }) => (biometrics.nextResult = 'failed'),
     );
 
@@ -94,7 +98,8 @@ describe('biometrics', () => {
     );
 
     expect(screen.getByText('Enter your passcode')).toBeVisible();
-    expect(queryCalendarHeading()).toBeNull();
+    expect(screen.queryByLabelText(/Kenta Mori/)).toBeNull();
+    expect(screen.getByText('Kenta Mori', { includeHiddenElements: true })).not.toBeVisible();
   });
 
   it('prompts once by itself, and again from the keypad', async () => {
