@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { ClientField } from '@/components/client-field';
 import { ClientSummary } from '@/components/client-summary';
@@ -78,6 +79,23 @@ function AppointmentEditor({
     openSheet('CopyAppointment', getOccurrenceKey(source));
   }
 
+  // A copy is made of what is stored, so Copy is disabled while there are unsaved edits.
+  const footer = (
+    <View className="flex-row gap-2">
+      {occurrence && (
+        <Button
+          variant="secondary"
+          icon="content-copy"
+          label={t('calendar.copy.button')}
+          accessibilityLabel={t('calendar.copy.title')}
+          isDisabled={isDirty}
+          onPress={() => startCopy(occurrence)}
+        />
+      )}
+      <Button label={t('common.save')} className="flex-1" onPress={() => form.handleSubmit(saveDraft)()} />
+    </View>
+  );
+
   return (
     <Sheet
       title={t(occurrence ? 'calendar.editor.editTitle' : 'calendar.editor.newTitle')}
@@ -91,7 +109,7 @@ function AppointmentEditor({
           />
         )
       }
-      footer={<Button label={t('common.save')} onPress={() => form.handleSubmit(saveDraft)()} />}
+      footer={footer}
     >
       {draft.clientId !== null && <ClientSummary clientId={draft.clientId} />}
       <TypeField {...fieldProps} />
@@ -118,23 +136,12 @@ function AppointmentEditor({
         multiline
       />
       {occurrence && (
-        <>
-          <ChipGroup
-            label={t('calendar.editor.status')}
-            options={APPOINTMENT_STATUSES.map((value) => ({ value, label: t(`calendar.statuses.${value}`) }))}
-            value={draft.status}
-            onChange={(status) => onChange({ status })}
-          />
-          {/* A copy is made of what is stored, so it waits until the edits are saved. */}
-          <Button
-            variant="secondary"
-            size="inline"
-            icon="content-copy"
-            label={t('calendar.copy.title')}
-            isDisabled={isDirty}
-            onPress={() => startCopy(occurrence)}
-          />
-        </>
+        <ChipGroup
+          label={t('calendar.editor.status')}
+          options={APPOINTMENT_STATUSES.map((value) => ({ value, label: t(`calendar.statuses.${value}`) }))}
+          value={draft.status}
+          onChange={(status) => onChange({ status })}
+        />
       )}
     </Sheet>
   );

@@ -46,7 +46,7 @@ export const CalendarHeader = memo(function CalendarHeader({
           marksByDate={marksByDate}
         />
       </View>
-      <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
+      <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2">
         <Text role="heading" variant="title" className="grow">
           {isToday ? t('calendar.todayHeading', { date: formatDay(today) }) : formatDay(selectedDate)}
         </Text>

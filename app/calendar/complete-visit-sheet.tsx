@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { AmountField } from '@/components/amount-field';
 import { Sheet } from '@/components/overlays/sheet';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
@@ -79,11 +80,11 @@ function CompletionForm({ occurrence }: { occurrence: Occurrence }): ReactElemen
           )}
         />
       )}
-      <FormTextField
-        {...amountProps}
+      <AmountField
+        control={control}
         name="sales"
         label={t(hasClient ? 'calendar.completion.spent' : 'earnings.kinds.sales')}
-        isLarge={!isShift}
+        autoFocus={hasClient && !isShift && !isDone}
       />
       <View className="flex-row gap-2">
         <FormTextField {...amountProps} name="tip" label={t('earnings.kinds.tip')} className="flex-1" />

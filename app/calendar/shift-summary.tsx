@@ -68,11 +68,7 @@ export function ShiftSummary({ shift, endTime, onChangeEndTime }: ShiftSummaryPr
                 );
               })}
               {entries.length > 1 && (
-                <ListRow
-                  variant="field"
-                  title={t('calendar.completion.total')}
-                  value={formatAmount(sumAmounts(entries))}
-                />
+                <ListRow title={t('calendar.completion.total')} value={formatAmount(sumAmounts(entries))} />
               )}
             </ListCard>
           </Section>

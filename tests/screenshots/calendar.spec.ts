@@ -90,6 +90,6 @@ defineScenario('complete visit', async ({ page, parameters, capture, t, formatFu
   await capture('complete-shift-discreet');
 
   await openPreview(page, parameters);
-  await pressControls(page, t('tabs.Clients'), /^Daniel Reyes/, t('calendar.rebooking.title'));
+  await pressControls(page, t('tabs.Clients'), /^Daniel Reyes/, t('clients.upcoming.bookAgain'));
   await capture('book-again');
 });
