@@ -3,7 +3,6 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 
 import { LIST_CONTENT_STYLE, Screen } from '@/components/screen';
-import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import type { TabParams } from '@/constants/routes';
 import { useFormatter, useToday } from '@/hooks/use-app-store';
@@ -13,6 +12,7 @@ import { type AgendaItem, countAppointments } from '@/lib/domain/agenda';
 import { AppointmentRow } from './appointment-row';
 import { CalendarHeader } from './calendar-header';
 import { ContinuationRow } from './continuation-row';
+import { EmptyDay } from './empty-day';
 import { useAgenda } from './use-agenda';
 
 const NO_ITEMS: AgendaItem[] = [];
@@ -86,7 +86,7 @@ export function CalendarScreen(): ReactElement {
             onSelectDate={selectDate}
           />
         }
-        ListEmptyComponent={<EmptyState icon="calendar-blank-outline" message={t('calendar.empty')} />}
+        ListEmptyComponent={EmptyDay}
       />
     </Screen>
   );
