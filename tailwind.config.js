@@ -10,6 +10,8 @@ module.exports = {
   content: ['app', 'components'].map((directory) => path.join(__dirname, directory, '**/*.{ts,tsx}')),
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // A phone has no style reset, so the browser preview gets none either.
+  corePlugins: { preflight: false },
   theme: {
     colors: {
       transparent: 'transparent',
