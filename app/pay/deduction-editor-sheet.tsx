@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
+import { AmountField } from '@/components/amount-field';
 import { Sheet } from '@/components/overlays/sheet';
 import { DatePickerSheet } from '@/components/pickers/date-picker-sheet';
 import { Button } from '@/components/ui/button';
@@ -87,14 +88,7 @@ export function DeductionEditorSheet({
         value={kindField.value}
         onChange={kindField.onChange}
       />
-      <FormTextField
-        control={control}
-        name="amount"
-        label={t('amount.label')}
-        inputMode="decimal"
-        isLarge
-        autoFocus={!deduction}
-      />
+      <AmountField control={control} name="amount" label={t('amount.label')} autoFocus={!deduction} />
       <ListCard>
         <ListRow
           variant="field"

@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
+import { AmountField } from '@/components/amount-field';
 import { Sheet } from '@/components/overlays/sheet';
 import { DatePickerSheet } from '@/components/pickers/date-picker-sheet';
 import { Button } from '@/components/ui/button';
 import { FieldButton } from '@/components/ui/field-button';
 import { FieldError } from '@/components/ui/field-error';
-import { FormTextField } from '@/components/ui/form-text-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import type { SheetParams } from '@/constants/routes';
@@ -73,14 +73,7 @@ export function HourlyRateEditorSheet({
       }
       footer={<Button label={t('common.save')} onPress={() => handleSubmit(saveRate)()} />}
     >
-      <FormTextField
-        control={control}
-        name="amount"
-        label={t('pay.rates.amount')}
-        inputMode="decimal"
-        isLarge
-        autoFocus={!effectiveDate}
-      />
+      <AmountField control={control} name="amount" label={t('pay.rates.amount')} autoFocus={!effectiveDate} />
       <FieldButton
         label={dateLabel}
         value={formatDateWithYear(dateField.value)}

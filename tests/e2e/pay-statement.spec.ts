@@ -37,5 +37,5 @@ test("shows a bartender's take-home pay apart from the month total", async ({ pa
   await expect(page.getByText('$57.50', { exact: true })).toBeVisible();
 
   await pressControls(page, 'Back', 'Back');
-  await expect(page.getByLabel('Month total, $2,850')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Month total, $2,850' })).toBeVisible();
 });
