@@ -6,9 +6,10 @@ import { FullScreenLayer } from '@/components/overlays/full-screen-layer';
 import { Button } from '@/components/ui/button';
 import { FREE_CLIENT_LIMIT, FREE_VENUE_LIMIT } from '@/constants/limits';
 import type { SheetParams } from '@/constants/routes';
-import { useFormatter } from '@/hooks/use-app-store';
+import { useAppState, useFormatter } from '@/hooks/use-app-store';
 import { useCloseLayer } from '@/hooks/use-overlays';
 import { useSubscriptionsLink } from '@/hooks/use-plan';
+import { countFreeSlots } from '@/lib/domain/free-limits';
 
 import { BenefitList } from './benefit-list';
 import { OutcomeNotice } from './outcome-notice';
@@ -24,11 +25,17 @@ export function Paywall({ reason }: SheetParams['Paywall']): ReactElement {
   const openSubscriptions = useSubscriptionsLink();
   const checkout = useCheckout();
   const { plan } = checkout;
+  const hasFreeClientSlot = useAppState((state) => countFreeSlots(state.dataset, 'clientLimit') > 0);
   const scrollRef = useRef<ScrollView>(null);
 
   const title = plan ? t('paywall.ownedTitle') : t(`paywall.reasons.${reason}.title`);
   const limits = { clientLimit: FREE_CLIENT_LIMIT, venueLimit: FREE_VENUE_LIMIT };
-  const message = plan?.description ?? t(`paywall.reasons.${reason}.message`, limits);
+  // An import can exceed the limit while some free clients remain.
+  const messageKey =
+    reason === 'clientLimit' && hasFreeClientSlot
+      ? 'tooFewFreeSlots'
+      : (`reasons.${reason}.message` as const);
+  const message = plan?.description ?? t(`paywall.${messageKey}`, limits);
   const notice = checkout.outcome && <OutcomeNotice outcome={checkout.outcome} />;
 
   function revealNotice(): void {

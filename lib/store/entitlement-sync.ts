@@ -10,7 +10,7 @@ import { createTaskQueue, type TaskQueue } from './task-queue';
 /** Limits how much the timing of requests tells the server about a Premium user's day. */
 const FOREGROUND_CHECK_INTERVAL_MS = 12 * 60 * MINUTE_MS;
 
-export interface EntitlementRefresh {
+interface EntitlementRefresh {
   check: EntitlementCheck;
   isSaved: boolean;
 }
