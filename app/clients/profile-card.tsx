@@ -16,6 +16,8 @@ import type { Birthday, Client } from '@/lib/domain/records';
 import { formatBirthdayCountdown, formatBirthdayWithAge } from '@/lib/format/birthday-text';
 import { logContact } from '@/lib/store/client-actions';
 
+const MAX_LARGE_NAME_LENGTH = 24;
+
 interface ProfileCardProps {
   client: Client;
   history: HistoryEntry[];
@@ -67,6 +69,7 @@ export function ProfileCard({ client, history }: ProfileCardProps): ReactElement
   const { t, formatClientName, formatPrivateText } = useFormatter();
   const { openSheet } = useOverlays();
   const reportResult = useResultReport();
+  const name = formatClientName(client.name);
 
   async function recordContact(): Promise<void> {
     reportResult(await logContact(store, client.id), { message: t('clients.contact.logged'), canUndo: true });
@@ -77,8 +80,8 @@ export function ProfileCard({ client, history }: ProfileCardProps): ReactElement
       <View className="flex-row items-center gap-3.5">
         <ClientAvatar name={client.name} size="large" />
         <View className="flex-1">
-          <Text role="heading" variant="figure">
-            {formatClientName(client.name)}
+          <Text role="heading" variant={name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'figure'}>
+            {name}
           </Text>
           {client.phoneticName ? (
             <Text variant="detail" color="muted">

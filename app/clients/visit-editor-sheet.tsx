@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { AmountField } from '@/components/amount-field';
 import { Sheet } from '@/components/overlays/sheet';
 import { DatePickerSheet } from '@/components/pickers/date-picker-sheet';
 import { TimePickerSheet } from '@/components/pickers/time-picker-sheet';
@@ -10,7 +11,6 @@ import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { FieldButton } from '@/components/ui/field-button';
 import { FieldError } from '@/components/ui/field-error';
-import { FormTextField } from '@/components/ui/form-text-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { VenueField } from '@/components/venue-field';
 import type { SheetParams } from '@/constants/routes';
@@ -95,13 +95,11 @@ export function VisitEditorSheet({ clientId, visitId }: SheetParams['VisitEditor
           onChange={(value) => setValue('venueId', value ?? null, SET_VALUE_OPTIONS)}
         />
       </ListCard>
-      <FormTextField
+      <AmountField
         control={control}
         name="spent"
         label={t('clients.visits.spent')}
-        placeholder={t('clients.fields.optional')}
         hint={t('clients.visits.spentHint')}
-        inputMode="decimal"
       />
     </Sheet>
   );

@@ -54,8 +54,8 @@ describe('findNoteMatch', () => {
     ['mori', undefined],
     ['mori oolong', { kind: 'drink', excerpt: 'Oolong' }],
     ['osaka', { kind: 'topic', excerpt: 'Osaka marathon' }],
-    ['branch', { kind: 'memo', excerpt: 'Promoted to branch manager. Wants to bring his team in March.' }],
-    ['team', { kind: 'memo', excerpt: '…bring his team in March.' }],
+    ['wants', { kind: 'memo', excerpt: '…Wants to bring his team in March.' }],
+    ['team', { kind: 'memo', excerpt: '…his team in March.' }],
   ])('explains the query "%s"', (query, expected) => {
     expect(findNoteMatch(KENTA, MEMOS, listSearchTerms(query))).toEqual(expected);
   });

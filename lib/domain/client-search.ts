@@ -9,7 +9,8 @@ export interface NoteMatch {
   excerpt: string;
 }
 
-const EXCERPT_LEAD_LENGTH = 10;
+/** Few enough characters to leave the match visible on one line of a small phone, also in Japanese. */
+const EXCERPT_LEAD_LENGTH = 7;
 
 /** Normalized text has no line break, so a term never matches across two joined values. */
 const SEPARATOR = '\n';
@@ -90,10 +91,12 @@ function findMatchOffset(characters: string[], term: string): number {
 
 function createExcerpt(text: string, term: string): string {
   const line = text.replace(/\s+/g, ' ');
-  if (normalizeSearchText(line).indexOf(term) <= 2 * EXCERPT_LEAD_LENGTH) return line;
+  if (normalizeSearchText(line).indexOf(term) <= EXCERPT_LEAD_LENGTH) return line;
   const characters = Array.from(line);
-  const startIndex = Math.max(0, findMatchOffset(characters, term) - EXCERPT_LEAD_LENGTH);
-  return `…${characters.slice(startIndex).join('').trimStart()}`;
+  const matchOffset = findMatchOffset(characters, term);
+  const lead = characters.slice(0, matchOffset).slice(-EXCERPT_LEAD_LENGTH).join('');
+  const leadFromWordStart = lead.slice(lead.indexOf(' ') + 1);
+  return `…${leadFromWordStart}${characters.slice(matchOffset).join('')}`;
 }
 
 /** Returns the note that explains why `client` matches `terms`, or undefined when the name explains it. */

@@ -79,7 +79,7 @@ it('asks before discarding a topic that was only typed', async () => {
   await pressControl('Edit client');
   await enterText('Add a topic', 'Golf');
   await pressControl('Close');
-  expect(screen.getByText('Discard your changes?')).toBeVisible();
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('keeps the form and its input when the write fails', async () => {

@@ -59,14 +59,28 @@ defineScenario('client creation', async ({ page, parameters, capture, t }) => {
   await enterText(page, t('clients.fields.name'), LONG_NAME);
   await enterText(page, t('clients.fields.day'), '6');
   await enterText(page, t('clients.fields.year'), '1990');
-  await enterText(page, t('clients.drinks.input'), 'Single malt from the top shelf, with one large cube of ice');
+  await enterText(
+    page,
+    t('clients.drinks.input'),
+    'Single malt from the top shelf, with one large cube of ice',
+  );
   await pressControls(page, t('common.save'));
   await capture('clients-long-name');
   await pressControls(page, /^Maximiliana/);
   await capture('client-detail-long-name');
 });
 
-defineScenario('client search in five years of data', async ({ page, parameters, capture, t }) => {
+defineScenario('client picker', async ({ page, parameters, capture, t }) => {
+  await openPreview(page, parameters);
+  await pressControls(page, /Kenta Mori/);
+  await capture('client-summary');
+  await pressControls(page, `${t('clients.client')}, Kenta Mori`);
+  await capture('client-picker');
+  await enterText(page, t('clients.picker.search'), 'Ma');
+  await capture('client-picker-search');
+});
+
+defineScenario('client list in five years of data', async ({ page, parameters, capture, t }) => {
   await openPreview(page, { ...parameters, dataset: 'large', premium: '1' });
   await pressControls(page, t('tabs.Clients'), t('clients.views.alphabetical'));
   await capture('clients-large');
