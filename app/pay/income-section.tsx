@@ -19,9 +19,10 @@ import { StatementSection } from './statement-section';
 interface IncomeSectionProps {
   statement: PayStatement;
   venue: Venue | undefined;
+  periodStartDate: string;
 }
 
-export function IncomeSection({ statement, venue }: IncomeSectionProps): ReactElement {
+export function IncomeSection({ statement, venue, periodStartDate }: IncomeSectionProps): ReactElement {
   const store = useAppStore();
   const { t, formatAmount, formatDuration } = useFormatter();
   const { openSheet } = useOverlays();
@@ -63,7 +64,7 @@ export function IncomeSection({ statement, venue }: IncomeSectionProps): ReactEl
               amount={amount}
               onPress={
                 hourlyRate === undefined
-                  ? () => openSheet('HourlyRateEditor', { venueId: venue.id })
+                  ? () => openSheet('HourlyRateEditor', { venueId: venue.id, defaultDate: periodStartDate })
                   : undefined
               }
             />

@@ -67,7 +67,7 @@ function UnlockedStatementScreen(): ReactElement {
     >
       <VenueChips venueId={venue?.id} onSelect={setVenueId} />
       <StatementSummaryCard statement={statement} range={range} date={date} onChangeDate={setDate} />
-      <IncomeSection statement={statement} venue={venue} />
+      <IncomeSection statement={statement} venue={venue} periodStartDate={range.startDate} />
       <DeductionSection
         statement={statement}
         newDeductionDefaults={{

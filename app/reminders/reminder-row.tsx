@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
-import type { IconName } from '@/components/ui/icon';
+import { Icon, type IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import type { HueName } from '@/constants/appearance';
@@ -42,9 +42,12 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement 
         accessibilityLabel={[time, passedLabel, title, body].filter(Boolean).join(', ')}
         trailing={
           <View className="items-end gap-0.5">
-            <Text variant="detailStrong" color="muted" isTabular>
-              {time}
-            </Text>
+            <View className="flex-row items-center gap-1">
+              <Icon name="bell-outline" size={13} color="muted" />
+              <Text variant="detailStrong" color="muted" isTabular>
+                {time}
+              </Text>
+            </View>
             {passedLabel ? <Badge label={passedLabel} color="muted" /> : null}
           </View>
         }

@@ -28,6 +28,7 @@ import { deleteHourlyRate, saveHourlyRate } from '@/lib/store/pay-actions';
 export function HourlyRateEditorSheet({
   venueId,
   effectiveDate,
+  defaultDate,
 }: SheetParams['HourlyRateEditor']): ReactElement {
   const store = useAppStore();
   const { t, deviceLocale, formatDateWithYear } = useFormatter();
@@ -43,7 +44,7 @@ export function HourlyRateEditorSheet({
     ),
     defaultValues: {
       amount: toAmountInput(storedRate?.amount, deviceLocale.decimalSeparator),
-      effectiveDate: effectiveDate ?? suggestEffectiveDate(venue, today),
+      effectiveDate: effectiveDate ?? defaultDate ?? suggestEffectiveDate(venue, today),
     },
   });
   const { field: dateField, fieldState: dateState } = useController({ control, name: 'effectiveDate' });

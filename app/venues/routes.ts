@@ -18,8 +18,8 @@ export type VenuesScreens = {
 export type VenuesSheets = {
   VenueEditor: { venueId?: string };
   PayPeriodEditor: { venueId: string };
-  /** `effectiveDate` identifies the rate to edit. */
-  HourlyRateEditor: { venueId: string; effectiveDate?: string };
+  /** `effectiveDate` identifies the rate to edit. `defaultDate` is when a new rate starts. */
+  HourlyRateEditor: { venueId: string; effectiveDate?: string; defaultDate?: string };
   /** `venueId` and `date` are the defaults of a new deduction. */
   DeductionEditor: { deductionId?: string; venueId?: string; date?: string };
 };

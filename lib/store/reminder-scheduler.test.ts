@@ -187,6 +187,16 @@ describe('no-contact reminders', () => {
   });
 });
 
+describe('merged client reminders', () => {
+  it.each([
+    ['generic', 'You have an upcoming item.'],
+    ['detailed', '4 client reminders are waiting.'],
+  ] as const)('in %s style read "%s"', async (notificationStyle, body) => {
+    const { services } = await launch({ clients: buildClients(4), settings: { notificationStyle } });
+    expect([...services.notifier.pending.values()]).toMatchObject([{ body }]);
+  });
+});
+
 describe('delivered notifications', () => {
   const records: DatasetOverrides = {
     appointments: [TONIGHT],
@@ -199,7 +209,7 @@ describe('delivered notifications', () => {
     ['a client deletion', [removeRecord('clients', 'client-1')], 0],
     ['a client import', buildClients(3).map((client) => putRecord('clients', client)), 0],
     ['an appointment edit', [putRecord('appointments', TOMORROW)], 1],
-  ])('after %s', async (_description, change, expectedCount) => {
+  ])('are dismissed or kept after %s', async (_description, change, expectedCount) => {
     const { store, services } = await launch(records);
     services.notifier.fire(TONIGHT_ID);
     await commitAndRefill(store, change);

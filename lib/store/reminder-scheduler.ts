@@ -58,8 +58,9 @@ export function startReminderScheduler(store: AppStore): () => void {
 
     const now = clock.getNow();
     await pendingNotifications.submit(listNotificationItems(state, now));
-    // This commit causes one more refill, which finds nothing to store. The store logs a failed write.
-    await store.commit((dataset) => createNoContactRefillChange(dataset, now));
+    // Not awaited, so that slow storage never holds back the next rewrite. The store logs a failed write.
+    // A successful one causes one more refill, which finds nothing to store.
+    void store.commit((dataset) => createNoContactRefillChange(dataset, now));
   }
 
   /** The timer lets the save that caused the refill finish first, and merges the changes of one event. */

@@ -44,6 +44,15 @@ it('shows an overnight shift on the closing day in the period that closed', asyn
   expect(screen.getByText('6 h × $10')).toBeOnTheScreen();
 });
 
+it('pays an earlier period once a rate is added from its statement', async () => {
+  const shift = buildAppointment({ startAt: '2027-01-08T20:00', endAt: '2027-01-09T02:00', venueId });
+  await openStatement({ venues: [buildVenue()], appointments: [shift] });
+  await pressControls('Previous period', 'Hourly pay, 6 h with no hourly rate, $0');
+  await enterText('Hourly rate', '15');
+  await pressControl('Save');
+  expect(await screen.findByText('6 h × $15')).toBeOnTheScreen();
+});
+
 it('subtracts a new deduction from the sales of a freelancer who has no venue', async () => {
   await openStatement({ earnings: [buildEarningEntry({ amount: '250.00' })] });
   await pressControls('Add deduction', 'Supplies');
