@@ -52,8 +52,13 @@ export function startReminderScheduler(store: AppStore): () => void {
   let refillTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function refill(): Promise<void> {
-    store.state.setState({ notificationPermission: await notifier.getPermissionStatus() });
+    const notificationPermission = await notifier.getPermissionStatus();
     const state = store.state.getState();
+    if (notificationPermission !== state.notificationPermission) {
+      // Publishing it requests the refill that acts on it.
+      store.state.setState({ notificationPermission });
+      return;
+    }
     if (state.loadStatus === 'loading' || state.loadStatus === 'failed') return;
 
     const now = clock.getNow();
