@@ -93,3 +93,16 @@ defineScenario('complete visit', async ({ page, parameters, capture, t, formatFu
   await pressControls(page, t('tabs.Clients'), /^Daniel Reyes/, t('clients.upcoming.bookAgain'));
   await capture('book-again');
 });
+
+defineScenario('long appointment', async ({ page, parameters, capture, t }) => {
+  const name = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz';
+  const locale = parameters.locale.replace('GB', 'US');
+  await openPreview(page, { ...parameters, locale, dataset: 'empty', now: '2027-02-05T21:00' });
+  await pressControls(page, t('calendar.add'), startsWith(`${t('clients.client')}, `));
+  await enterText(page, t('clients.picker.search'), name);
+  await pressControls(page, startsWith(t('clients.picker.create', { name })));
+  await enterText(page, t('common.note'), 'Bring the anniversary card and confirm the table. '.repeat(8));
+  await capture('appointment-long');
+  await pressControls(page, t('common.save'));
+  await capture('calendar-long');
+});
