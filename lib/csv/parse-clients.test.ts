@@ -129,3 +129,20 @@ it('refuses 10,001 rows', () => {
     errors: [{ code: 'tooManyRows' }],
   });
 });
+
+it('ignores a million empty rows below the content', () => {
+  expect(parseLines('name,notes', 'Mia,', ',\n'.repeat(1_000_000))).toMatchObject({
+    clients: [{ name: 'Mia' }],
+    errors: [],
+  });
+});
+
+it('refuses, and never drops, a row below row 50,000', () => {
+  expect(parseLines('name', 'Mia', '\n'.repeat(50_000), 'Noah').errors).toEqual([{ code: 'tooManyRows' }]);
+});
+
+it.each([101, 1_000_000])('reports a list of %d items as too long', (itemCount) => {
+  expect(parseLines('name,drinks', `Mia,${'a;'.repeat(itemCount)}`).errors).toEqual([
+    { rowNumber: 2, name: 'Mia', code: 'tooLong', field: 'drinks' },
+  ]);
+});

@@ -1,4 +1,5 @@
 import type { DateOrder } from '@/constants/csv';
+import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from '@/constants/limits';
 import { type ImportedClient, importedClientSchema } from '@/lib/domain/client-import';
 
 import { parseList, unescapeCell } from './cell-text';
@@ -29,6 +30,9 @@ type RowResult =
   | { ok: true; client: ImportedClient; orderUse?: BirthdayReading['orderUse'] }
   | { ok: false; error: RowError };
 
+const LIST_FIELDS = ['drinks', 'topics'] as const;
+/** The longest valid list as exported: each character takes two code units, and each item quotes and a separator. */
+const MAX_LIST_CELL_LENGTH = MAX_TAG_COUNT * (2 * MAX_TAG_LENGTH + 4);
 /** What people type for a birthday that they do not know. */
 const PLACEHOLDER_PATTERN = /^(?:[-–—−ー－?？]+|#?n\/a|null|none|unknown|不明|なし)$/i;
 /** A spreadsheet saves a long number as `8.19012E+11`, which has lost its last digits. */
@@ -58,6 +62,11 @@ function parseRow(row: Row, indexes: ColumnIndexes, columnCount: number, dateOrd
     const cell = cells[indexes[field] ?? -1];
     return cell ? unescapeCell(cell) : undefined;
   }
+
+  // Refused before it is split, so that a huge cell costs no time.
+  const oversizedField = LIST_FIELDS.find((field) => (readCell(field)?.length ?? 0) > MAX_LIST_CELL_LENGTH);
+  if (oversizedField)
+    return { ok: false, error: { rowNumber, name, code: 'tooLong', field: oversizedField } };
 
   const birthdayText = readCell('birthday')?.replace(PLACEHOLDER_PATTERN, '');
   const reading = birthdayText ? parseBirthday(birthdayText, dateOrder) : undefined;

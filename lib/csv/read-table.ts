@@ -7,6 +7,10 @@ import { type ColumnIndexes, matchHeader } from './client-headers';
 const DELIMITERS = [',', ';', '\t'];
 /** The header must be among this many first rows that are not empty. */
 const HEADER_SEARCH_ROW_COUNT = 20;
+const HEADER_SEARCH_LENGTH = 20_000;
+/** Counts empty rows too, of which a spreadsheet can save a million below its content. */
+const MAX_PARSED_ROW_COUNT = 5 * MAX_CSV_ROW_COUNT;
+const CONTENT_PATTERN = /[^\s,;"]/;
 
 export interface Row {
   /** As a spreadsheet numbers it: from 1, counting empty rows. */
@@ -23,31 +27,32 @@ interface Header extends Row {
 export type TableError =
   { code: 'noNameColumn' | 'tooManyRows' } | { code: 'unclosedQuote'; rowNumber: number };
 
-/** Returns the first `maxRowCount` rows below `startRowNumber` that are not empty, and parses no further. */
-function readRows(text: string, delimiter: string, startRowNumber: number, maxRowCount: number): Row[] {
+/** Parses until it has `maxRowCount` rows that are not empty. `rest` is the text that it did not reach. */
+function readRows(text: string, delimiter: string, maxRowCount: number): { rows: Row[]; rest: string } {
   const rows: Row[] = [];
   let rowNumber = 0;
+  let cursor = 0;
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
     // The fast mode splits the whole text before the first step.
     fastMode: false,
-    step: ({ data, errors }, parser) => {
+    step: ({ data, errors, meta }, parser) => {
       rowNumber += 1;
-      if (rowNumber <= startRowNumber) return;
+      cursor = meta.cursor;
       const cells = data.map((cell) => cell.trim());
       if (cells.some((cell) => cell !== ''))
         rows.push({ rowNumber, cells, hasQuoteError: errors.length > 0 });
-      if (rows.length === maxRowCount) parser.abort();
+      if (rows.length === maxRowCount || rowNumber === MAX_PARSED_ROW_COUNT) parser.abort();
     },
   });
-  return rows;
+  return { rows, rest: text.slice(cursor) };
 }
 
 /** The header is the row that names the most fields under any delimiter, so a title above it is skipped. */
 function findHeader(text: string): Header | undefined {
   const candidates = DELIMITERS.flatMap((delimiter) =>
-    readRows(text, delimiter, 0, HEADER_SEARCH_ROW_COUNT).flatMap((row) => {
+    readRows(text.slice(0, HEADER_SEARCH_LENGTH), delimiter, HEADER_SEARCH_ROW_COUNT).rows.flatMap((row) => {
       const columnIndexes = matchHeader(row.cells);
       return columnIndexes ? [{ ...row, delimiter, columnIndexes }] : [];
     }),
@@ -59,12 +64,16 @@ function findHeader(text: string): Header | undefined {
 export function readClientTable(
   text: string,
 ): { ok: true; header: Header; rows: Row[] } | { ok: false; error: TableError } {
-  const normalizedText = text.replace(/\r\n?/g, '\n');
+  // Papaparse drops a byte-order mark without counting it in its cursor.
+  const normalizedText = text.replace(/^\ufeff+/, '').replace(/\r\n?/g, '\n');
   const header = findHeader(normalizedText);
   if (!header) return { ok: false, error: { code: 'noNameColumn' } };
 
-  const rows = readRows(normalizedText, header.delimiter, header.rowNumber, MAX_CSV_ROW_COUNT + 1);
-  if (rows.length > MAX_CSV_ROW_COUNT) return { ok: false, error: { code: 'tooManyRows' } };
+  const parsed = readRows(normalizedText, header.delimiter, HEADER_SEARCH_ROW_COUNT + MAX_CSV_ROW_COUNT);
+  const rows = parsed.rows.filter(({ rowNumber }) => rowNumber > header.rowNumber);
+  if (rows.length > MAX_CSV_ROW_COUNT || CONTENT_PATTERN.test(parsed.rest)) {
+    return { ok: false, error: { code: 'tooManyRows' } };
+  }
 
   // A broken quote swallows the rows after it, so no part of the file can be trusted.
   const brokenRow = [header, ...rows].find((row) => row.hasQuoteError);
