@@ -3,7 +3,10 @@ import { type ReactElement, useState } from 'react';
 
 import { Screen } from '@/components/screen';
 import { Button } from '@/components/ui/button';
+import { Card, ListCard } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ListRow } from '@/components/ui/list-row';
+import { StatRow } from '@/components/ui/stat-row';
 import { useAppStore, useFormatter, useToday } from '@/hooks/use-app-store';
 import type { BackupContents } from '@/lib/backup/format';
 import { pickBackup, type PickedBackup } from '@/lib/store/backup-actions';
@@ -12,11 +15,18 @@ import { BackupPasswordStep } from './backup-password-step';
 import { BackupProblemNotice, type ImportProblem } from './backup-problem-notice';
 import { BackupReviewStep } from './backup-review-step';
 
+const STEP_OUTLINE = [
+  { name: 'file', icon: 'folder-zip-outline' },
+  { name: 'password', icon: 'key-outline' },
+  { name: 'review', icon: 'clipboard-check-outline' },
+] as const;
+const SUMMARY_COLLECTIONS = ['clients', 'appointments', 'earnings'] as const;
+
 type ImportStep =
   | { name: 'choose'; problem?: ImportProblem }
   | { name: 'password'; picked: PickedBackup }
   | { name: 'review'; contents: BackupContents }
-  | { name: 'done' };
+  | { name: 'done'; contents: BackupContents };
 
 /** The step is component state, which survives the lock that the file picker triggers on Android. */
 export function BackupImportScreen(): ReactElement {
@@ -53,8 +63,19 @@ export function BackupImportScreen(): ReactElement {
           <EmptyState
             icon="backup-restore"
             title={t('backup.restore.introTitle')}
-            message={t('backup.restore.intro', { date: today })}
+            message={t('backup.restore.intro')}
           />
+          <ListCard>
+            {STEP_OUTLINE.map(({ name, icon }) => (
+              <ListRow
+                key={name}
+                icon={icon}
+                iconColor="blue"
+                title={t(`backup.restore.steps.${name}`)}
+                subtitle={t(`backup.restore.steps.${name}Detail`, { date: today })}
+              />
+            ))}
+          </ListCard>
         </Screen>
       );
     case 'password':
@@ -68,7 +89,9 @@ export function BackupImportScreen(): ReactElement {
         />
       );
     case 'review':
-      return <BackupReviewStep contents={step.contents} onRestore={() => setStep({ name: 'done' })} />;
+      return (
+        <BackupReviewStep contents={step.contents} onRestore={() => setStep({ ...step, name: 'done' })} />
+      );
     case 'done':
       return (
         <Screen
@@ -85,6 +108,14 @@ export function BackupImportScreen(): ReactElement {
             title={t('backup.restore.doneTitle')}
             message={t('backup.restore.done')}
           />
+          <Card>
+            <StatRow
+              stats={SUMMARY_COLLECTIONS.map((name) => ({
+                label: t(`backup.collections.${name}`),
+                value: String(step.contents.snapshot[name].length),
+              }))}
+            />
+          </Card>
         </Screen>
       );
   }

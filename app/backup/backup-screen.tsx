@@ -72,6 +72,7 @@ export function BackupScreen(): ReactElement {
     >
       <LastBackupCard />
       <Section title={t('backup.choosePassword')}>
+        <Notice tone="warning" icon="key-outline" message={t('backup.noRecovery')} />
         <Card className="gap-3 pb-1.5">
           <FormTextField
             {...inputProps}
@@ -97,7 +98,6 @@ export function BackupScreen(): ReactElement {
           />
         </Card>
       </Section>
-      <Notice tone="warning" icon="key-outline" message={t('backup.noRecovery')} />
     </Screen>
   );
 }

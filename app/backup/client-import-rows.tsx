@@ -9,6 +9,7 @@ import type { ColorName } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-app-store';
 import type { RowError } from '@/lib/csv/parse-clients';
 import type { ImportedClient } from '@/lib/domain/client-import';
+import { translateIssue } from '@/lib/format/translate';
 
 const MAX_QUOTED_LENGTH = 40;
 
@@ -83,6 +84,7 @@ export function InvalidRow({ error }: { error: RowError }): ReactElement {
         {t(`csv.import.rowErrors.${error.code}`, {
           value: 'value' in error ? formatPrivateText(error.value.slice(0, MAX_QUOTED_LENGTH)) : '',
           field: 'field' in error ? t(`csv.import.fields.${error.field}`) : '',
+          issue: 'issue' in error ? translateIssue(t, error.issue) : '',
         })}
       </Text>
     </RowFrame>

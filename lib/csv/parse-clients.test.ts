@@ -100,7 +100,7 @@ it('reports each invalid row by its spreadsheet row number and keeps the others'
     { rowNumber: 5, name: '', code: 'missingName' },
     { rowNumber: 6, name: 'Noah', code: 'invalidBirthday', value: '30 Feb' },
     { rowNumber: 7, name: 'Liam', code: 'corruptPhoneNumber', value: '8.19012E+11' },
-    { rowNumber: 8, name: 'Emma', code: 'tooLong', field: 'notes' },
+    { rowNumber: 8, name: 'Emma', code: 'tooLong', field: 'notes', issue: 'validation.tooLong:2000' },
     { rowNumber: 9, name: 'Ava', code: 'extraCells' },
   ]);
 });
@@ -143,6 +143,6 @@ it('refuses, and never drops, a row below row 50,000', () => {
 
 it.each([101, 1_000_000])('reports a list of %d items as too long', (itemCount) => {
   expect(parseLines('name,drinks', `Mia,${'a;'.repeat(itemCount)}`).errors).toEqual([
-    { rowNumber: 2, name: 'Mia', code: 'tooLong', field: 'drinks' },
+    { rowNumber: 2, name: 'Mia', code: 'tooLong', field: 'drinks', issue: 'validation.tooMany:100' },
   ]);
 });

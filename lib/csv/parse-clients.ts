@@ -7,11 +7,11 @@ import type { ClientField, ColumnIndexes } from './client-headers';
 import { type BirthdayReading, parseBirthday } from './parse-birthday';
 import { readClientTable, type Row, type TableError } from './read-table';
 
-/** A row that is not imported. `value` is the text of the offending cell. */
+/** A row that is not imported. `value` is the text of the offending cell, and `issue` a schema message. */
 export type RowError = { rowNumber: number; name: string } & (
   | { code: 'missingName' | 'extraCells' }
   | { code: 'invalidBirthday' | 'corruptPhoneNumber'; value: string }
-  | { code: 'tooLong'; field: keyof ImportedClient }
+  | { code: 'tooLong'; field: keyof ImportedClient; issue: string }
 );
 
 export interface ClientCsv {
@@ -65,8 +65,10 @@ function parseRow(row: Row, indexes: ColumnIndexes, columnCount: number, dateOrd
 
   // Refused before it is split, so that a huge cell costs no time.
   const oversizedField = LIST_FIELDS.find((field) => (readCell(field)?.length ?? 0) > MAX_LIST_CELL_LENGTH);
-  if (oversizedField)
-    return { ok: false, error: { rowNumber, name, code: 'tooLong', field: oversizedField } };
+  if (oversizedField) {
+    const issue = `validation.tooMany:${MAX_TAG_COUNT}`;
+    return { ok: false, error: { rowNumber, name, code: 'tooLong', field: oversizedField, issue } };
+  }
 
   const birthdayText = readCell('birthday')?.replace(PLACEHOLDER_PATTERN, '');
   const reading = birthdayText ? parseBirthday(birthdayText, dateOrder) : undefined;
@@ -89,8 +91,9 @@ function parseRow(row: Row, indexes: ColumnIndexes, columnCount: number, dateOrd
     notes: readCell('notes'),
   });
   if (result.success) return { ok: true, client: result.data, orderUse: reading?.orderUse };
-  const field = result.error.issues[0].path[0] as keyof ImportedClient;
-  return { ok: false, error: { rowNumber, name, code: 'tooLong', field } };
+  const [{ path, message }] = result.error.issues;
+  const field = path[0] as keyof ImportedClient;
+  return { ok: false, error: { rowNumber, name, code: 'tooLong', field, issue: message } };
 }
 
 /** Reads a client spreadsheet as docs/csv.md describes. An invalid row does not affect the others. */
