@@ -17,7 +17,7 @@ const kdfCostSchema = z.object({
   iterations: z.int().min(1).max(4),
   parallelism: z.int().min(1).max(4),
 });
-export type KdfCost = z.infer<typeof kdfCostSchema>;
+type KdfCost = z.infer<typeof kdfCostSchema>;
 
 export const DEFAULT_KDF_COST: KdfCost = { memoryKiB: 19_456, iterations: 2, parallelism: 1 };
 

@@ -32,7 +32,7 @@ export interface EncryptedBackup extends Container {
   header: BackupHeader;
 }
 
-export type OpenResult = { ok: true; backup: EncryptedBackup } | BackupFailure<FileProblem>;
+type OpenResult = { ok: true; backup: EncryptedBackup } | BackupFailure<FileProblem>;
 export type DecryptResult = { ok: true; contents: BackupContents } | BackupFailure;
 
 /** Returns undefined when `bytes` is not UTF-8 JSON. */

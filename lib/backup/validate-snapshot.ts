@@ -9,7 +9,7 @@ import { settingsSchema } from '@/lib/domain/settings';
 import { type ProgressListener, reportProgress, TIME_SLICE_MS } from './progress';
 
 /** `description` names the first violation. It contains ids and field names, but no text of the user's. */
-export type SnapshotValidation = { ok: true; snapshot: Snapshot } | { ok: false; description: string };
+type SnapshotValidation = { ok: true; snapshot: Snapshot } | { ok: false; description: string };
 
 const outlineSchema = z.object({
   ...mapCollections(() => z.custom<unknown[]>(Array.isArray)),

@@ -23,7 +23,7 @@ import { validateSnapshot } from './validate-snapshot';
 /** An upper bound on the bytes that the header, the authentication tag and the zip records add. */
 const MAX_OVERHEAD_BYTE_COUNT = 1024;
 
-export interface EncryptionOptions {
+interface EncryptionOptions {
   password: string;
   /** Use a header once: its nonce must not repeat under the same key. */
   header: BackupHeader;

@@ -3,7 +3,7 @@
  * one. These functions read the few zip fields that answer both questions before any content is extracted.
  */
 
-export interface ZipEntry {
+interface ZipEntry {
   name: string;
   isStored: boolean;
 }
