@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -9,6 +9,7 @@ import { getTint } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 const MAX_DOT_COUNT = 4;
+const styles = StyleSheet.create({ dot: { width: 5, height: 5, borderRadius: 2.5, borderWidth: 1 } });
 
 export interface DayMarks {
   dots: { hue: HueName; isHollow: boolean }[];
@@ -25,6 +26,11 @@ interface DayCellProps {
   isToday: boolean;
   onSelect: (date: string) => void;
 }
+
+/** A full month has over a hundred dots, so each is memoized and has no classes to resolve. */
+const Dot = memo(function Dot({ color, isHollow }: { color: string; isHollow: boolean }): ReactElement {
+  return <View style={[styles.dot, { borderColor: color, backgroundColor: isHollow ? undefined : color }]} />;
+});
 
 export const DayCell = memo(function DayCell({
   date,
@@ -59,11 +65,7 @@ export const DayCell = memo(function DayCell({
       </Text>
       <View className="h-[5px] flex-row gap-0.5">
         {marks?.dots.slice(0, MAX_DOT_COUNT).map(({ hue, isHollow }, index) => (
-          <View
-            key={index}
-            className="h-[5px] w-[5px] rounded-full border"
-            style={{ borderColor: colors[hue], backgroundColor: isHollow ? undefined : colors[hue] }}
-          />
+          <Dot key={index} color={colors[hue]} isHollow={isHollow} />
         ))}
       </View>
     </Touchable>
