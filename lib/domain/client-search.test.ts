@@ -59,4 +59,9 @@ describe('findNoteMatch', () => {
   ])('explains the query "%s"', (query, expected) => {
     expect(findNoteMatch(KENTA, MEMOS, listSearchTerms(query))).toEqual(expected);
   });
+
+  it('starts the excerpt near a match that differs in script and width', () => {
+    const memos = createCollection([buildMemo({ text: 'ｺﾞﾙﾌの帰りに来店。最近は角のﾊｲﾎﾞｰﾙが好き' })]);
+    expect(findNoteMatch(KENTA, memos, ['はいぼーる'])?.excerpt).toBe('…店。最近は角のﾊｲﾎﾞｰﾙが好き');
+  });
 });

@@ -77,13 +77,18 @@ export function searchClients(
   return nameMatches.concat(noteMatches);
 }
 
-/** Normalization changes lengths, so a binary search finds the last offset after which `term` still occurs. */
-function findMatchOffset(characters: string[], term: string): number {
+/**
+ * Returns the offset in `line` of an occurrence of the normalized `term`. Normalization changes lengths, so a
+ * term that does not occur literally needs a binary search for the last offset after which it still occurs.
+ */
+function findMatchOffset(line: string, term: string): number {
+  const literalOffset = line.toLowerCase().indexOf(term);
+  if (literalOffset !== -1) return literalOffset;
   let low = 0;
-  let high = characters.length;
+  let high = line.length;
   while (high - low > 1) {
     const middle = Math.floor((low + high) / 2);
-    if (normalizeSearchText(characters.slice(middle).join('')).includes(term)) low = middle;
+    if (normalizeSearchText(line.slice(middle)).includes(term)) low = middle;
     else high = middle;
   }
   return low;
@@ -91,12 +96,12 @@ function findMatchOffset(characters: string[], term: string): number {
 
 function createExcerpt(text: string, term: string): string {
   const line = text.replace(/\s+/g, ' ');
-  if (normalizeSearchText(line).indexOf(term) <= EXCERPT_LEAD_LENGTH) return line;
-  const characters = Array.from(line);
-  const matchOffset = findMatchOffset(characters, term);
-  const lead = characters.slice(0, matchOffset).slice(-EXCERPT_LEAD_LENGTH).join('');
+  const matchOffset = findMatchOffset(line, term);
+  const precedingCharacters = Array.from(line.slice(0, matchOffset));
+  if (precedingCharacters.length <= EXCERPT_LEAD_LENGTH) return line;
+  const lead = precedingCharacters.slice(-EXCERPT_LEAD_LENGTH).join('');
   const leadFromWordStart = lead.slice(lead.indexOf(' ') + 1);
-  return `…${leadFromWordStart}${characters.slice(matchOffset).join('')}`;
+  return `…${leadFromWordStart}${line.slice(matchOffset)}`;
 }
 
 /** Returns the note that explains why `client` matches `terms`, or undefined when the name explains it. */
@@ -107,12 +112,14 @@ export function findNoteMatch(
 ): NoteMatch | undefined {
   const term = terms.find((other) => !getNameText(client).includes(other));
   if (term === undefined) return undefined;
-  const hasTerm = (text: string): boolean => normalizeSearchText(text).includes(term);
 
-  const drink = client.drinks.find(hasTerm);
-  if (drink) return { kind: 'drink', excerpt: createExcerpt(drink, term) };
-  const topic = client.topics.find(hasTerm);
-  if (topic) return { kind: 'topic', excerpt: createExcerpt(topic, term) };
+  if (getProfileText(client).includes(term)) {
+    const hasTerm = (text: string): boolean => normalizeSearchText(text).includes(term);
+    const drink = client.drinks.find(hasTerm);
+    if (drink) return { kind: 'drink', excerpt: createExcerpt(drink, term) };
+    const topic = client.topics.find(hasTerm);
+    if (topic) return { kind: 'topic', excerpt: createExcerpt(topic, term) };
+  }
   const memo = listMemos(memos, client.id).find((other) => getMemoText(other).includes(term));
   return memo && { kind: 'memo', excerpt: createExcerpt(memo.text, term) };
 }
