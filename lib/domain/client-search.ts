@@ -42,14 +42,16 @@ const indexClientShard = memoizeByIdentity((shard: Shard<Client>) => shard.forEa
 const indexMemoShard = memoizeByIdentity((shard: Shard<Memo>) => shard.forEach(getMemoText));
 
 /**
- * Lists short steps that fill the caches of `searchClients`, so that a caller can spread the work over idle
- * time. A search gives the same result whether or not they have run.
+ * Lists short steps that fill the search caches, so that a caller can spread the work over idle time.
+ * A search gives the same result whether or not they have run.
  */
 export function listSearchIndexSteps(clients: Collection<Client>, memos: Collection<Memo>): (() => void)[] {
   return [
     ...clients.map((shard) => () => indexClientShard(shard)),
     ...memos.map((shard) => () => indexMemoShard(shard)),
     () => getMemoTextByClientId(memos),
+    // A look-up of any id builds the index of memos by client, which `findNoteMatch` reads.
+    () => listMemos(memos, ''),
   ];
 }
 
