@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactElement, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { LIST_CONTENT_STYLE } from '@/components/screen';
@@ -14,6 +14,9 @@ import { groupEntriesByDay } from '@/lib/domain/earnings';
 import type { EarningEntry } from '@/lib/domain/records';
 
 import { EntryRow } from './entry-row';
+
+/** A month switch renders every drawn row again, so only about three are drawn beyond the screen. */
+const DRAW_DISTANCE = 100;
 
 type ListItem =
   | { type: 'day'; date: string; total: number }
@@ -78,12 +81,15 @@ interface EntryListProps {
 /** A month's entries by day, newest first. */
 export function EntryList({ entries, header }: EntryListProps): ReactElement {
   const listRef = useRef<FlashListRef<ListItem>>(null);
-  const items = useMemo(() => createListItems(entries), [entries]);
+  // The header answers a month switch at once. The rows follow, and a further switch interrupts their render.
+  const deferredEntries = useDeferredValue(entries);
+  const items = useMemo(() => createListItems(deferredEntries), [deferredEntries]);
   useScrollToTop(listRef);
   return (
     <FlashList
       ref={listRef}
       data={items}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderItem}
       keyExtractor={(item) => (item.type === 'day' ? item.date : item.entry.id)}
       getItemType={(item) => item.type}

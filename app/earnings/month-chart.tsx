@@ -34,7 +34,12 @@ function ChartLabel({ text, centerX, top, isValue }: ChartLabelProps): ReactElem
       color={isValue ? 'foreground' : 'muted'}
       allowFontScaling={false}
       className="absolute text-center"
-      style={{ top, left: centerX - LABEL_BOX_WIDTH / 2, width: LABEL_BOX_WIDTH }}
+      style={{
+        top,
+        left: centerX - LABEL_BOX_WIDTH / 2,
+        width: LABEL_BOX_WIDTH,
+        fontWeight: isValue ? '700' : '400',
+      }}
     >
       {text}
     </Text>
@@ -48,7 +53,7 @@ export function MonthChart({ monthTotals }: { monthTotals: MonthTotal[] }): Reac
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const columnWidth = width / monthTotals.length;
-  const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * 0.68);
+  const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * 0.62);
   const maxTotal = Math.max(1, ...monthTotals.map(({ total }) => total));
   const labelInterval = columnWidth < LABEL_WIDTHS[language] ? 2 : 1;
   const columns = monthTotals.map(({ month, total }, index) => ({
@@ -96,12 +101,16 @@ export function MonthChart({ monthTotals }: { monthTotals: MonthTotal[] }): Reac
           .filter(({ hasLabels }) => hasLabels)
           .map(({ month, total, centerX, height }) => (
             <Fragment key={month}>
-              <ChartLabel
-                isValue
-                text={formatPrivateText(formatCompactAmount(total, language, deviceLocale.decimalSeparator))}
-                centerX={centerX}
-                top={BASELINE_Y - height - LABEL_HEIGHT + 2}
-              />
+              {total > 0 && (
+                <ChartLabel
+                  isValue
+                  text={formatPrivateText(
+                    formatCompactAmount(total, language, deviceLocale.decimalSeparator),
+                  )}
+                  centerX={centerX}
+                  top={BASELINE_Y - height - LABEL_HEIGHT + 2}
+                />
+              )}
               <ChartLabel text={formatShortMonth(month)} centerX={centerX} top={BASELINE_Y + 6} />
             </Fragment>
           ))}

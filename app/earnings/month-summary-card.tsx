@@ -69,7 +69,7 @@ export function MonthSummaryCard({ month, entries, onChangeMonth }: MonthSummary
           {goalAmount !== undefined && <PaceText month={month} total={total} goalAmount={goalAmount} />}
           <Divider />
         </View>
-        <View className="pt-3">
+        <View className="-mx-2.5 pt-3">
           <StatRow
             stats={EARNING_KINDS.map((kind) => ({
               label: t(`earnings.kindTotals.${kind}`),

@@ -21,7 +21,7 @@ export function PeriodPicker({
 }: PeriodPickerProps): ReactElement {
   const { t, formatShortMonth } = useFormatter();
   const formatMonthAndYear = (month: string): string =>
-    t('analytics.monthAndYear', { month: formatShortMonth(month), year: month.slice(0, 4) });
+    t('analytics.monthAndYear', { month: formatShortMonth(month), year: month.slice(2, 4) });
   return (
     <View className="-mb-2">
       <ChipGroup

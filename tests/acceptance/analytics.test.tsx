@@ -89,7 +89,7 @@ describe('the charts', () => {
   it('move the period back by a month', async () => {
     await openAnalytics(RECORDS);
     await pressControls('3 months', 'Previous month');
-    expect(screen.getByText('Nov 2026 – Jan 2027')).toBeVisible();
+    expect(screen.getByText('Nov ’26 – Jan ’27')).toBeVisible();
     expect(screen.getByText('No commissions in this period.')).toBeVisible();
   });
 

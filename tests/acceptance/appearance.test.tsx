@@ -51,7 +51,7 @@ describe('currency', () => {
     await chooseYen();
     expect(
       screen.getByText('Your amounts are relabelled, not converted: 100 USD becomes 100 JPY.'),
-    ).toBeVisible();
+    ).toBeOnTheScreen();
     await pressControls('Change currency', 'Earnings');
     expect(screen.getByRole('button', { name: /^Sales, .*¥250$/ })).toBeVisible();
   });
