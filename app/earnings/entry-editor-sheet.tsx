@@ -45,9 +45,9 @@ function EntryForm({ entryId, initialValues, occurrence }: EntryFormProps): Reac
   const isNew = entryId === undefined;
 
   /** Resolves whether the entry was stored, and then shows its month on Earnings. */
-  async function submitEntry(fields: EntryFields): Promise<boolean> {
+  async function submitEntry(fields: EntryFields, { canUndo }: { canUndo: boolean }): Promise<boolean> {
     const result = await saveEntry(store, fields, entryId);
-    if (!reportResult(result, { message: t('earnings.entry.saved'), canUndo: true })) return false;
+    if (!reportResult(result, { message: t('earnings.entry.saved'), canUndo })) return false;
     navigation.navigate(
       'Tabs',
       { screen: 'Earnings', params: { month: getMonth(fields.date) } },
@@ -57,11 +57,12 @@ function EntryForm({ entryId, initialValues, occurrence }: EntryFormProps): Reac
   }
 
   async function submitAndClose(fields: EntryFields): Promise<void> {
-    if (await submitEntry(fields)) close();
+    if (await submitEntry(fields, { canUndo: true })) close();
   }
 
   async function submitAndContinue(fields: EntryFields): Promise<void> {
-    if (!(await submitEntry(fields))) return;
+    // A toast with Undo would take the taps meant for the fields below it.
+    if (!(await submitEntry(fields, { canUndo: false }))) return;
     form.setFocus('amount');
     form.reset({ ...fields, amount: '', note: '', payoutStatus: 'pending' }, { keepFieldsRef: true });
   }

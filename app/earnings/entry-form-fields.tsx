@@ -10,7 +10,6 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { ListRow, SwitchRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { VenueField } from '@/components/venue-field';
-import { EARNING_KIND_STYLES } from '@/constants/earning-kinds';
 import { EARNING_KINDS, type EarningKind } from '@/constants/record-kinds';
 import { useFormatter } from '@/hooks/use-app-store';
 import { useOverlays } from '@/hooks/use-overlays';
@@ -58,12 +57,7 @@ export function EntryFormFields({ form, isNew, occurrence }: EntryFormFieldsProp
     <>
       <ChipGroup
         label={t('earnings.entry.kind')}
-        options={EARNING_KINDS.map((value) => ({
-          value,
-          label: t(`earnings.kinds.${value}`),
-          icon: EARNING_KIND_STYLES[value].icon,
-          iconColor: EARNING_KIND_STYLES[value].hue,
-        }))}
+        options={EARNING_KINDS.map((value) => ({ value, label: t(`earnings.kinds.${value}`) }))}
         value={kind.value}
         onChange={selectKind}
       />

@@ -15,7 +15,7 @@ import type { EarningEntry } from '@/lib/domain/records';
 
 import { EntryRow } from './entry-row';
 
-/** A month switch renders every drawn row again, so only about three are drawn beyond the screen. */
+/** In points beyond the screen. Below the default, because a month switch renders every drawn row again. */
 const DRAW_DISTANCE = 100;
 
 type ListItem =

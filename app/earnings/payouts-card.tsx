@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { Divider } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { StatRow } from '@/components/ui/stat-row';
 import { useFormatter } from '@/hooks/use-app-store';
 import { useOverlays } from '@/hooks/use-overlays';
 import type { Analytics, AnalyticsPeriod } from '@/lib/domain/analytics';
 
 import { ChartCard } from './chart-card';
+import { PayoutTotals } from './payout-totals';
 
 interface PayoutsCardProps {
   analytics: Analytics;
@@ -16,25 +16,16 @@ interface PayoutsCardProps {
 }
 
 export function PayoutsCard({ analytics, period }: PayoutsCardProps): ReactElement {
-  const { t, formatAmount } = useFormatter();
+  const { t } = useFormatter();
   const { openSheet } = useOverlays();
-  const { paidTotal, pendingTotal, pendingEntries } = analytics;
+  const { paidTotal, pendingEntries } = analytics;
   const hasPending = pendingEntries.length > 0;
   return (
     <ChartCard
       title={t('analytics.payouts.title')}
       emptyMessage={hasPending || paidTotal > 0 ? undefined : t('analytics.payouts.none')}
     >
-      <StatRow
-        stats={[
-          { label: t('earnings.payoutStatuses.paid'), value: formatAmount(paidTotal) },
-          {
-            label: t('earnings.payoutStatuses.pending'),
-            value: formatAmount(pendingTotal),
-            color: hasPending ? 'warning' : undefined,
-          },
-        ]}
-      />
+      <PayoutTotals analytics={analytics} />
       {hasPending && (
         <View className="-mb-3 mt-1">
           <Divider />

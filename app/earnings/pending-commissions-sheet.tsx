@@ -14,6 +14,7 @@ import { toHundredths } from '@/lib/domain/money';
 import type { EarningEntry } from '@/lib/domain/records';
 import { markCommissionsPaid } from '@/lib/store/earning-actions';
 
+import { PayoutTotals } from './payout-totals';
 import { useAnalytics } from './use-analytics';
 import { useEntryNames } from './use-entry-names';
 
@@ -49,7 +50,8 @@ export function PendingCommissionsSheet(period: SheetParams['PendingCommissions'
   const { t } = useFormatter();
   const close = useCloseLayer();
   const reportResult = useResultReport();
-  const { pendingEntries } = useAnalytics(period);
+  const analytics = useAnalytics(period);
+  const { pendingEntries } = analytics;
 
   async function markPaid(entries: EarningEntry[]): Promise<void> {
     const result = await markCommissionsPaid(
@@ -74,6 +76,9 @@ export function PendingCommissionsSheet(period: SheetParams['PendingCommissions'
         )
       }
     >
+      {/* Also keeps the first row's button clear of the toast's Undo. */}
+      <PayoutTotals analytics={analytics} />
+      <Divider />
       <FlashList
         data={pendingEntries}
         keyExtractor={(entry) => entry.id}
