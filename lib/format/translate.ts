@@ -4,7 +4,8 @@ import 'intl-pluralrules';
 import { createInstance, type ParseKeys, type TFunction } from 'i18next';
 
 import type { Language } from '@/constants/appearance';
-import { en, ja } from '@/constants/locales/resources';
+import en from '@/constants/locales/en.json';
+import ja from '@/constants/locales/ja.json';
 import type { Settings } from '@/lib/domain/settings';
 
 declare module 'i18next' {
