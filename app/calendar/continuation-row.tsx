@@ -22,7 +22,11 @@ export const ContinuationRow = memo(function ContinuationRow(occurrence: Occurre
   const statusSuffix = isCancelled ? `, ${t('calendar.statuses.cancelled')}` : '';
 
   return (
-    <OccurrenceCard occurrence={occurrence} title={title} label={`${title} ${times}${statusSuffix}`}>
+    <OccurrenceCard
+      occurrence={occurrence}
+      title={`${title} ${times}`}
+      label={`${title} ${times}${statusSuffix}`}
+    >
       <Icon name="weather-night" size={16} color="muted" />
       <Text variant="detail" color="muted" className={isCancelled ? 'flex-1 line-through' : 'flex-1'}>
         <Text variant="detailStrong" color="muted">
