@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Backdrop } from '@/components/ui/brand';
+import { IsBackSuspendedContext } from '@/hooks/use-back-button';
 import { useIsLocked, useLockState } from '@/hooks/use-lock';
 import { selectIsContentVisible } from '@/lib/store/lock-state';
 
@@ -24,7 +25,9 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
         collapsable={false}
         style={isContentVisible ? VISIBLE_STYLE : HIDDEN_STYLE}
       >
-        {(hasDrawnFirstFrame || !isLocked) && children}
+        <IsBackSuspendedContext value={isLocked}>
+          {(hasDrawnFirstFrame || !isLocked) && children}
+        </IsBackSuspendedContext>
       </View>
       {!isContentVisible && (
         <View collapsable={false} style={StyleSheet.absoluteFill}>
