@@ -17,28 +17,33 @@ export function FormScrollView({ contentClassName, children }: FormScrollViewPro
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<View | null>(null);
   const scrollOffsetRef = useRef(0);
-  const setFocusedField = useCallback((field: View | null) => {
-    focusedFieldRef.current = field;
-  }, []);
+  const viewportHeightRef = useRef(Infinity);
 
-  function revealFocusedField({ nativeEvent }: LayoutChangeEvent): void {
+  // The focus event and the layout event that follows the keyboard can arrive in either order.
+  const revealField = useCallback((field: View | null) => {
+    focusedFieldRef.current = field;
     if (!contentRef.current) return;
-    focusedFieldRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const requiredOffset = top + height + FIELD_MARGIN - nativeEvent.layout.height;
+    field?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const requiredOffset = top + height + FIELD_MARGIN - viewportHeightRef.current;
       if (requiredOffset > scrollOffsetRef.current) scrollViewRef.current?.scrollTo({ y: requiredOffset });
     });
+  }, []);
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    viewportHeightRef.current = nativeEvent.layout.height;
+    revealField(focusedFieldRef.current);
   }
 
   return (
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
-      onLayout={revealFocusedField}
+      onLayout={handleLayout}
       onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y)}
       scrollEventThrottle={100}
     >
       <View ref={contentRef} collapsable={false} className={contentClassName}>
-        <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+        <FocusedFieldContext value={revealField}>{children}</FocusedFieldContext>
       </View>
     </ScrollView>
   );
