@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { DatePickerSheet } from '@/components/pickers/date-picker-sheet';
 import { FieldButton } from '@/components/ui/field-button';
@@ -11,9 +11,15 @@ import { SpanDuration } from './span-duration';
 import { TimeField } from './time-field';
 import type { DraftFieldProps } from './use-appointment-form';
 
+/** The width of the two time fields at the default text size. */
+const TIME_FIELDS_WIDTHS = { clock24: 152, clock12: 200 };
+
 export function DateTimeFields({ draft, onChange }: DraftFieldProps): ReactElement {
-  const { t, formatDay } = useFormatter();
+  const { t, deviceLocale, formatDay } = useFormatter();
   const { openPicker } = useOverlays();
+  // Without a basis, Yoga measures a row of growing children at the full width, so it would always wrap.
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = TIME_FIELDS_WIDTHS[deviceLocale.uses24HourClock ? 'clock24' : 'clock12'] * fontScale;
 
   function pickDate(): void {
     openPicker(
@@ -30,7 +36,7 @@ export function DateTimeFields({ draft, onChange }: DraftFieldProps): ReactEleme
           className="grow"
           onPress={pickDate}
         />
-        <View className="grow-[2] flex-row gap-2">
+        <View className="shrink grow-[2] flex-row gap-2" style={{ flexBasis }}>
           <TimeField
             label={t('calendar.editor.start')}
             time={draft.startTime}

@@ -1,12 +1,15 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 
 import { Icon, type IconName, IconTile } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+/** From this text size on, a value beside the title would leave it less than a word of width. */
+const STACKED_FONT_SCALE = 1.5;
 
 interface RowContentProps {
   title: string;
@@ -36,6 +39,7 @@ function RowContent({
   trailing,
 }: RowContentProps): ReactElement {
   const isField = variant === 'field';
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
   return (
     <>
       {icon &&
@@ -53,8 +57,9 @@ function RowContent({
             {subtitle}
           </Text>
         ) : null}
+        {value && isStacked ? <Text color="muted">{value}</Text> : null}
       </View>
-      {value ? (
+      {value && !isStacked ? (
         <Text color="muted" numberOfLines={2} className="max-w-[50%] text-right">
           {value}
         </Text>

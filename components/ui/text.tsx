@@ -21,6 +21,8 @@ const VARIANT_CLASSES = {
 
 const MAX_FONT_SCALE = 2;
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
+/** iOS fits text by scaling only its font, so a fixed line height that rounding cuts shrinks it to 4 points. */
+const FITTED_STYLE: TextStyle = { lineHeight: undefined };
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;
@@ -43,7 +45,12 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={clsx(VARIANT_CLASSES[variant], className)}
-      style={[{ color: colors[color] }, isTabular && TABULAR_STYLE, style]}
+      style={[
+        { color: colors[color] },
+        isTabular && TABULAR_STYLE,
+        props.adjustsFontSizeToFit && FITTED_STYLE,
+        style,
+      ]}
       {...props}
     />
   );
