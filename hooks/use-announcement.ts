@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useServices } from './use-app-store';
 
@@ -8,4 +8,12 @@ export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) screenReader.announce(message);
   }, [screenReader, message]);
+}
+
+/** Has the screen reader speak each `message` after the first, for a value that a separate control changes. */
+export function useChangeAnnouncement(message: string): void {
+  const [initialMessage] = useState(message);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (!hasChanged && message !== initialMessage) setHasChanged(true);
+  useAnnouncement(hasChanged ? message : undefined);
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -15,6 +15,11 @@ const TAB_ICONS: Record<keyof TabParams, { selected: IconName; unselected: IconN
   Settings: { selected: 'cog', unselected: 'cog-outline' },
 };
 
+/** iOS has no trait for the `tab` and `tablist` roles. To VoiceOver a tab is a button inside a tab bar. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const TAB_LIST_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useFormatter();
   const { haptics } = useServices();
@@ -28,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View className="border-t border-border bg-background" style={{ paddingBottom: insets.bottom }}>
-      <View role="tablist" className="w-full max-w-content flex-row self-center">
+      <View {...TAB_LIST_PROPS} collapsable={false} className="w-full max-w-content flex-row self-center">
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParams;
           const isSelected = index === state.index;
@@ -36,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               label={t(`tabs.${name}`)}
               onPress={() => selectTab(route)}

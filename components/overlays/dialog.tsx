@@ -9,6 +9,7 @@ import { useFormatter } from '@/hooks/use-app-store';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useCloseLayer } from '@/hooks/use-overlays';
 
+import { getEscapeProps } from './escape-props';
 import { Scrim } from './scrim';
 import { useLayerTransition } from './use-layer-transition';
 
@@ -43,7 +44,7 @@ export function Dialog({ request, onAnswer }: DialogProps): ReactElement {
           role="alertdialog"
           aria-modal
           aria-label={title}
-          onAccessibilityEscape={cancelDialog}
+          {...getEscapeProps(cancelDialog)}
           className="shrink rounded-sheet border border-border bg-surface"
         >
           <ScrollView contentContainerClassName="gap-2 px-5 pb-3 pt-5">

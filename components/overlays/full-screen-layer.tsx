@@ -6,6 +6,7 @@ import { Backdrop } from '@/components/ui/brand';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useCloseLayer } from '@/hooks/use-overlays';
 
+import { getEscapeProps } from './escape-props';
 import { useLayerTransition } from './use-layer-transition';
 
 interface FullScreenLayerProps {
@@ -25,7 +26,7 @@ export function FullScreenLayer({ title, children }: FullScreenLayerProps): Reac
   useBackButton(close, !isClosing);
   return (
     <Animated.View style={[{ flex: 1 }, animatedStyle]}>
-      <View role="dialog" aria-label={title} onAccessibilityEscape={close} className="flex-1">
+      <View role="dialog" aria-label={title} {...getEscapeProps(close)} className="flex-1">
         <Backdrop />
         {children(titleRef)}
       </View>

@@ -13,6 +13,7 @@ import { useFormatter } from '@/hooks/use-app-store';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useCloseLayer, useOverlays } from '@/hooks/use-overlays';
 
+import { getEscapeProps } from './escape-props';
 import { Scrim } from './scrim';
 import { TRANSITION_CONFIG, useLayerTransition } from './use-layer-transition';
 
@@ -98,7 +99,7 @@ export function Sheet({
         <View
           role="dialog"
           aria-label={title}
-          onAccessibilityEscape={requestClose}
+          {...getEscapeProps(requestClose)}
           className="shrink grow rounded-t-sheet bg-surface"
           style={{ paddingBottom: bottomPadding }}
         >

@@ -12,6 +12,12 @@ export const TRANSITION_MS = 240;
 /** Reanimated skips the animation when the phone asks for reduced motion. */
 export const TRANSITION_CONFIG = { duration: TRANSITION_MS, easing: Easing.out(Easing.cubic) };
 
+/**
+ * An effect runs before its commit is mounted natively, when the focus target is missing or still hidden.
+ * The delay is below `TRANSITION_MS`, after which a closing layer unmounts and cancels its timer.
+ */
+const FOCUS_DELAY_MS = 200;
+
 interface LayerTransition {
   /** 0 when hidden, 1 when open. */
   progress: SharedValue<number>;
@@ -33,8 +39,11 @@ export function useLayerTransition(): LayerTransition {
 
   useEffect(() => {
     progress.set(withTiming(isClosing ? 0 : 1, TRANSITION_CONFIG));
-    const focusTarget = isClosing ? openerRef?.current : titleRef.current;
-    if (focusTarget) screenReader.focus(focusTarget);
+    const timer = setTimeout(() => {
+      const focusTarget = isClosing ? openerRef?.current : titleRef.current;
+      if (focusTarget) screenReader.focus(focusTarget);
+    }, FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [isClosing, progress, openerRef, screenReader]);
 
   return { progress, titleRef, isClosing };

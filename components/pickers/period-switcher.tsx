@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useChangeAnnouncement } from '@/hooks/use-announcement';
 
 interface PeriodSwitcherProps {
   title: string;
@@ -21,6 +22,7 @@ export function PeriodSwitcher({
   onStep,
   titleButton,
 }: PeriodSwitcherProps): ReactElement {
+  useChangeAnnouncement(title);
   const titleText = (
     <Text variant="title" isTabular className="text-center">
       {title}

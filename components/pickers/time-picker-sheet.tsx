@@ -5,6 +5,7 @@ import { Sheet } from '@/components/overlays/sheet';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useChangeAnnouncement } from '@/hooks/use-announcement';
 import { useFormatter } from '@/hooks/use-app-store';
 import { useCloseLayer } from '@/hooks/use-overlays';
 import { padTwoDigits } from '@/lib/domain/dates';
@@ -28,6 +29,7 @@ export function TimePickerSheet({ title, time, onSelect }: TimePickerSheetProps)
   const hour = Math.floor(minuteOfDay / 60);
   const minute = minuteOfDay % 60;
   const selectedTime = `${padTwoDigits(hour)}:${padTwoDigits(minute)}`;
+  useChangeAnnouncement(formatTime(selectedTime));
   const stepMinute = (step: number): void =>
     setMinuteOfDay((minuteOfDay + step + MINUTES_PER_DAY) % MINUTES_PER_DAY);
 
@@ -40,7 +42,7 @@ export function TimePickerSheet({ title, time, onSelect }: TimePickerSheetProps)
     <Sheet title={title} footer={<Button label={t('common.done')} onPress={confirmTime} />}>
       <View className="flex-row items-center justify-center gap-4">
         <IconButton icon="minus" label={t('picker.minuteEarlier')} onPress={() => stepMinute(-1)} />
-        <Text variant="hero" isTabular aria-live="polite" className="shrink">
+        <Text variant="hero" isTabular className="shrink">
           {formatTime(selectedTime)}
         </Text>
         <IconButton icon="plus" label={t('picker.minuteLater')} onPress={() => stepMinute(1)} />

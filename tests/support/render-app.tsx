@@ -9,6 +9,9 @@ import { writePasscode } from '@/lib/storage/passcode-hash';
 import type { DatasetOverrides } from './builders';
 import { createSeededServices } from './test-store';
 
+/** A tab is a button on iOS. */
+const TAB_ROLE = /^(tab|button)$/;
+
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
@@ -43,8 +46,8 @@ export async function leaveAndReturn({ clock, lifecycle }: FakeServices, elapsed
 export async function openApp(services: FakeServices): Promise<void> {
   await launchApp(services);
   // With biometrics enabled, the app has already unlocked itself.
-  if (screen.queryAllByRole('tab').length === 0) await enterPasscode(SAMPLE_PASSCODE);
-  await screen.findAllByRole('tab');
+  if (screen.queryAllByRole(TAB_ROLE, { selected: true }).length === 0) await enterPasscode(SAMPLE_PASSCODE);
+  await screen.findByRole(TAB_ROLE, { selected: true });
 }
 
 /** Closes the app, then starts and unlocks it on the same phone. */
