@@ -8,10 +8,10 @@ import { createLinkUpdates } from './appointment-links';
 import { type Change, type ChangeContext, putRecord, removeRecord } from './change';
 import { findRecord } from './collection';
 import type { Dataset } from './dataset';
-import { addDays, countDaysBetween } from './dates';
+import { addDays, countDaysBetween, getWeekday } from './dates';
 import { findOccurrence, type Occurrence, type OccurrenceKey } from './occurrences';
 import type { Appointment, RepeatRule } from './records';
-import { DAYS_PER_WEEK, findFirstOccurrenceDate } from './recurrence';
+import { DAYS_PER_WEEK, findFirstOccurrenceDate, getOffsetFromMonday } from './recurrence';
 import { isReferenced } from './references';
 import { deleteFollowingOccurrences, detachOccurrence, type SeriesScope } from './series';
 
@@ -96,10 +96,18 @@ function editStandalone({ dataset, occurrence: { appointment }, draft, context }
   );
 }
 
-/** When a series with one weekday moves to another, each skipped week stays skipped. */
-function moveExceptions(rule: RepeatRule, exceptions: string[], dayOffset: number): string[] {
-  const weekdayOffset = rule.weekdays.length === 1 ? dayOffset % DAYS_PER_WEEK : 0;
-  return exceptions.map((exception) => addDays(exception, weekdayOffset));
+/**
+ * When a series with one weekday moves, by its date or by its weekday, its exceptions move with it. A week
+ * that was completed would otherwise gain a second occurrence.
+ */
+function moveExceptions(rule: RepeatRule, draft: AppointmentDraft, dayOffset: number): string[] {
+  if (rule.weekdays.length > 1) return rule.exceptions;
+  const dateOffset = dayOffset % ((rule.intervalWeeks ?? 1) * DAYS_PER_WEEK);
+  const weekdayOffset =
+    draft.weekdays.length === 1
+      ? getOffsetFromMonday(draft.weekdays[0]) - getOffsetFromMonday(getWeekday(draft.date))
+      : 0;
+  return rule.exceptions.map((exception) => addDays(exception, dateOffset + weekdayOffset));
 }
 
 function editThisOccurrence({ dataset, occurrence, draft, context }: Edit): Change {
@@ -109,7 +117,11 @@ function editThisOccurrence({ dataset, occurrence, draft, context }: Edit): Chan
 
 function editFollowingOccurrences({ occurrence: { date }, draft, context }: Edit, rule: RepeatRule): Change {
   const laterExceptions = rule.exceptions.filter((exception) => exception > date);
-  const exceptions = moveExceptions(rule, laterExceptions, countDaysBetween(date, draft.date));
+  const exceptions = moveExceptions(
+    { ...rule, exceptions: laterExceptions },
+    draft,
+    countDaysBetween(date, draft.date),
+  );
   return [...deleteFollowingOccurrences(rule, date), ...createAddChange(draft, context, exceptions)];
 }
 
@@ -127,7 +139,7 @@ function editAllOccurrences(
   const dayOffset = countDaysBetween(date, draft.date);
   const firstDate = findFirstOccurrenceDate({ ...rule, exceptions: [] }) ?? rule.startDate;
   const editedRule = {
-    ...createDraftRule(draft, moveExceptions(rule, rule.exceptions, dayOffset)),
+    ...createDraftRule(draft, moveExceptions(rule, draft, dayOffset)),
     id: rule.id,
     startDate: dayOffset === 0 ? rule.startDate : addDays(firstDate, dayOffset),
   };

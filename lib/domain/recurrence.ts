@@ -12,6 +12,11 @@ function getWeekNumber(dayNumber: number): number {
   return Math.floor((dayNumber - FIRST_MONDAY) / DAYS_PER_WEEK);
 }
 
+/** Returns the number of days by which `weekday` follows Monday, the first day of a rule's week. */
+export function getOffsetFromMonday(weekday: number): number {
+  return (weekday + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+}
+
 /** Lists the dates of `rule` within `range`, in order. The cost depends on the range, not on the rule's age. */
 export function listOccurrenceDates(rule: RepeatRule, range: DateRange): string[] {
   const { intervalWeeks = 1, untilDate = range.endDate } = rule;
@@ -23,9 +28,7 @@ export function listOccurrenceDates(rule: RepeatRule, range: DateRange): string[
   const ruleStartWeek = getWeekNumber(ruleStartDay);
   const elapsedIntervalCount = Math.ceil((getWeekNumber(firstDay) - ruleStartWeek) / intervalWeeks);
   const firstWeek = ruleStartWeek + elapsedIntervalCount * intervalWeeks;
-  const offsetsFromMonday = [0, 1, 2, 3, 4, 5, 6].filter((offset) =>
-    rule.weekdays.includes((offset + 1) % DAYS_PER_WEEK),
-  );
+  const offsetsFromMonday = [...new Set(rule.weekdays.map(getOffsetFromMonday))].sort();
   const exceptions = getExceptionSet(rule.exceptions);
 
   const dates: string[] = [];

@@ -126,7 +126,27 @@ describe('editOccurrence in a series', () => {
     expect(listStarts(store)).toEqual(['02 20:00', '16 20:00', '23 20:00']);
   });
 
-  it('keeps the rhythm of a fortnightly series that moves from Sunday to Monday', async () => {
+  it.each(['all', 'following'] as const)(
+    'keeps a skipped week skipped when only the weekday changes for %s',
+    async (scope) => {
+      const { store } = await createTestStore(buildSeries({ exceptions: ['2027-02-08'] }));
+
+      await editOnDate(store, '2027-02-01', scope, { weekdays: [2] });
+
+      expect(listStarts(store)).toEqual(['02 20:00', '16 20:00', '23 20:00']);
+    },
+  );
+
+  it('adds no second occurrence for a completed one when a fortnightly series moves by a week', async () => {
+    const { store } = await createTestStore(buildSeries({ intervalWeeks: 2 }));
+    await editOnDate(store, '2027-02-01', 'this', { status: 'done' });
+
+    await editOnDate(store, '2027-02-15', 'all', { date: '2027-02-22' });
+
+    expect(listStarts(store)).toEqual(['01 20:00 done', '22 20:00']);
+  });
+
+  it('keeps the alternate weeks of a fortnightly series that moves from Sunday to Monday', async () => {
     const { store } = await createTestStore(buildSeries({ weekdays: [0], intervalWeeks: 2 }));
 
     await editOnDate(store, '2027-02-21', 'all', { date: '2027-02-22', weekdays: [1] });
