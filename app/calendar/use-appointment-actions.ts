@@ -2,9 +2,10 @@ import { useAppStore, useFormatter, useToday } from '@/hooks/use-app-store';
 import { useOverlays } from '@/hooks/use-overlays';
 import { useResultReport } from '@/hooks/use-result-report';
 import { type AppointmentDraft, isRepeating } from '@/lib/domain/appointment-draft';
+import { changesPastOccurrences } from '@/lib/domain/appointment-edits';
 import { listEditScopes } from '@/lib/domain/edit-scopes';
 import { getOccurrenceKey, type Occurrence } from '@/lib/domain/occurrences';
-import { hasOccurrenceBefore, SERIES_SCOPES, type SeriesScope } from '@/lib/domain/series';
+import { SERIES_SCOPES, type SeriesScope } from '@/lib/domain/series';
 import { addAppointment, deleteOccurrence, editOccurrence } from '@/lib/store/appointment-actions';
 
 /** Each action resolves to true when it was stored, and to false when it failed or the user backed out. */
@@ -23,12 +24,15 @@ export function useAppointmentActions(): AppointmentActions {
 
   async function askScope(
     action: 'edit' | 'delete',
-    { appointment }: Occurrence,
+    occurrence: Occurrence,
     scopes: readonly SeriesScope[],
+    draft?: AppointmentDraft,
   ): Promise<SeriesScope | undefined> {
-    if (appointment.repeatRuleId === undefined || scopes.every((scope) => scope === 'this')) return 'this';
+    if (occurrence.appointment.repeatRuleId === undefined || scopes.every((scope) => scope === 'this'))
+      return 'this';
     const changesPast =
-      scopes.includes('all') && hasOccurrenceBefore(store.state.getState().dataset, appointment, today);
+      scopes.includes('all') &&
+      changesPastOccurrences(store.state.getState().dataset, occurrence, today, draft);
     return askChoice({
       title: t(`calendar.scope.${action}Title`),
       message: changesPast ? t(`calendar.scope.${action}Past`) : undefined,
@@ -48,7 +52,7 @@ export function useAppointmentActions(): AppointmentActions {
       });
     },
     async saveEdit(occurrence, original, draft) {
-      const scope = await askScope('edit', occurrence, listEditScopes(original, draft));
+      const scope = await askScope('edit', occurrence, listEditScopes(original, draft), draft);
       if (!scope) return false;
       const result = await editOccurrence(store, getOccurrenceKey(occurrence), draft, scope);
       const leavesSeries = isRepeating(original) && scope === 'this';

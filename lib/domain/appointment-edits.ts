@@ -125,6 +125,18 @@ function editFollowingOccurrences({ occurrence: { date }, draft, context }: Edit
   return [...deleteFollowingOccurrences(rule, date), ...createAddChange(draft, context, exceptions)];
 }
 
+/** Returns the rule of a series once the repeating `draft`, opened on `date`, applies to all of it. */
+function createEditedRule(rule: RepeatRule, date: string, draft: AppointmentDraft): RepeatRule {
+  // A move is measured from the first date of the pattern, so that a longer interval keeps its phase.
+  const dayOffset = countDaysBetween(date, draft.date);
+  const firstDate = findFirstOccurrenceDate({ ...rule, exceptions: [] }) ?? rule.startDate;
+  return {
+    ...createDraftRule(draft, moveExceptions(rule, draft, dayOffset)),
+    id: rule.id,
+    startDate: dayOffset === 0 ? rule.startDate : addDays(firstDate, dayOffset),
+  };
+}
+
 function editAllOccurrences(
   { occurrence: { appointment, date }, draft, context }: Edit,
   rule: RepeatRule,
@@ -135,15 +147,7 @@ function editAllOccurrences(
       removeRecord('repeatRules', rule.id),
     ];
   }
-  // A move is measured from the first date of the pattern, so that a longer interval keeps its rhythm.
-  const dayOffset = countDaysBetween(date, draft.date);
-  const firstDate = findFirstOccurrenceDate({ ...rule, exceptions: [] }) ?? rule.startDate;
-  const editedRule = {
-    ...createDraftRule(draft, moveExceptions(rule, draft, dayOffset)),
-    id: rule.id,
-    startDate: dayOffset === 0 ? rule.startDate : addDays(firstDate, dayOffset),
-  };
-  return putSeriesWithStatus(draft, editedRule, context, appointment);
+  return putSeriesWithStatus(draft, createEditedRule(rule, date, draft), context, appointment);
 }
 
 const EDIT_OPERATIONS: Record<SeriesScope, (edit: Edit, rule: RepeatRule) => Change> = {
@@ -166,4 +170,20 @@ export function createEditChange(
   const edit = { dataset, occurrence, draft, context };
   const rule = findRecord(dataset.repeatRules, occurrence.appointment.repeatRuleId);
   return rule ? EDIT_OPERATIONS[scope](edit, rule) : editStandalone(edit);
+}
+
+/**
+ * Tells whether the scope `all` changes, removes or adds an occurrence before `today`. Omit `draft` for a
+ * deletion.
+ */
+export function changesPastOccurrences(
+  dataset: Dataset,
+  { appointment, date }: Occurrence,
+  today: string,
+  draft?: AppointmentDraft,
+): boolean {
+  const rule = findRecord(dataset.repeatRules, appointment.repeatRuleId);
+  if (!rule) return false;
+  const rules = draft && isRepeating(draft) ? [rule, createEditedRule(rule, date, draft)] : [rule];
+  return rules.map(findFirstOccurrenceDate).some((firstDate) => firstDate !== undefined && firstDate < today);
 }

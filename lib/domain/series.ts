@@ -63,10 +63,3 @@ export function detachOccurrence(
     change: deleteThisOccurrence(rule, date),
   };
 }
-
-/** Tells whether the series `appointment` takes place on any date before `date`. */
-export function hasOccurrenceBefore(dataset: Dataset, appointment: Appointment, date: string): boolean {
-  const rule = findRecord(dataset.repeatRules, appointment.repeatRuleId);
-  const firstDate = rule && findFirstOccurrenceDate(rule);
-  return firstDate !== undefined && firstDate < date;
-}
