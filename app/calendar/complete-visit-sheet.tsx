@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { AmountField } from '@/components/amount-field';
 import { Sheet } from '@/components/overlays/sheet';
+import { OvernightNotice } from '@/components/overnight-notice';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { SwitchRow } from '@/components/ui/list-row';
@@ -12,6 +13,7 @@ import type { SheetParams } from '@/constants/routes';
 import { useAppStore, useFormatter } from '@/hooks/use-app-store';
 import { useCloseLayer } from '@/hooks/use-overlays';
 import { useResultReport } from '@/hooks/use-result-report';
+import { findPreviousDayShift } from '@/lib/domain/entry-defaults';
 import { getOccurrenceKey, type Occurrence } from '@/lib/domain/occurrences';
 import {
   createCompletionInput,
@@ -45,6 +47,12 @@ function CompletionForm({ occurrence }: { occurrence: Occurrence }): ReactElemen
     resolver: zodResolver(createVisitCompletionSchema(deviceLocale.decimalSeparator)),
   }));
   const { control, handleSubmit, formState } = useForm(formOptions);
+  const [previousDayShift] = useState(() =>
+    findPreviousDayShift(store.state.getState().dataset, {
+      ...occurrence.appointment,
+      startAt: occurrence.startAt,
+    }),
+  );
 
   const { type, clientId, status } = occurrence.appointment;
   const isShift = type === 'shift';
@@ -71,6 +79,7 @@ function CompletionForm({ occurrence }: { occurrence: Occurrence }): ReactElemen
       }
     >
       <OccurrenceSummary occurrence={occurrence} />
+      {previousDayShift && <OvernightNotice occurrence={previousDayShift} />}
       {isShift && (
         <Controller
           control={control}

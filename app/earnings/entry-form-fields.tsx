@@ -3,34 +3,18 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 
 import { AmountField } from '@/components/amount-field';
 import { ClientField } from '@/components/client-field';
+import { OvernightNotice } from '@/components/overnight-notice';
 import { DatePickerSheet } from '@/components/pickers/date-picker-sheet';
 import { ListCard } from '@/components/ui/card';
 import { ChipGroup } from '@/components/ui/chip';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { ListRow, SwitchRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { VenueField } from '@/components/venue-field';
 import { EARNING_KINDS, type EarningKind } from '@/constants/record-kinds';
 import { useFormatter } from '@/hooks/use-app-store';
 import { useOverlays } from '@/hooks/use-overlays';
-import { getTimePart } from '@/lib/domain/dates';
 import type { EntryFields } from '@/lib/domain/earning-form';
 import type { Occurrence } from '@/lib/domain/occurrences';
-
-function OvernightNotice({ occurrence }: { occurrence: Occurrence }): ReactElement {
-  const { t, formatDay, formatTime } = useFormatter();
-  return (
-    <Notice
-      icon="weather-night"
-      title={t('earnings.entry.overnightTitle', { day: formatDay(occurrence.date) })}
-      message={t('earnings.entry.overnightMessage', {
-        type: t(`calendar.types.${occurrence.appointment.type}`),
-        startTime: formatTime(getTimePart(occurrence.startAt)),
-        endTime: formatTime(getTimePart(occurrence.endAt)),
-      })}
-    />
-  );
-}
 
 interface EntryFormFieldsProps {
   form: UseFormReturn<EntryFields>;

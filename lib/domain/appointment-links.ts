@@ -1,6 +1,6 @@
 import { type Change, putRecord } from './change';
 import type { Dataset } from './dataset';
-import { getDatePart } from './dates';
+import { getEarningDate } from './entry-defaults';
 import type { Appointment } from './records';
 import { listByReference } from './references';
 
@@ -27,7 +27,7 @@ export function createLinkUpdates(dataset: Dataset, before: Appointment, after: 
   const entryUpdates = listByReference(dataset.earnings, 'appointmentId', before.id).map((entry) =>
     putRecord('earnings', {
       ...entry,
-      date: followValue(entry.date, getDatePart(before.startAt), getDatePart(after.startAt)),
+      date: followValue(entry.date, getEarningDate(dataset, before), getEarningDate(dataset, after)),
       clientId: followValue(entry.clientId, before.clientId, after.clientId),
       venueId: followVenue(entry.venueId),
     }),

@@ -59,6 +59,29 @@ describe('createCompletionChange', () => {
     ]);
   });
 
+  it.each([
+    ['during the shift', '00:30', 'venue-1', '2027-01-31'],
+    ['just after the shift, with no venue', '02:30', undefined, '2027-01-31'],
+    ['at another venue', '00:30', 'venue-2', '2027-02-01'],
+    ['the next day', '13:00', 'venue-1', '2027-02-01'],
+  ])('dates the earnings of a visit %s (%s, %s) on %s', (_description, time, venueId, expected) => {
+    const dataset = buildDataset({
+      appointments: [
+        buildAppointment({
+          id: 'shift',
+          startAt: '2027-01-31T20:00',
+          endAt: '2027-02-01T02:00',
+          venueId: 'venue-1',
+        }),
+        { ...reservation, startAt: `2027-02-01T${time}`, endAt: '2027-02-01T22:00', venueId },
+      ],
+    });
+
+    const completed = applyCompletion(dataset, { sales: '300.00' }, { date: '2027-02-01' }).dataset;
+
+    expect(createSnapshot(completed).earnings).toMatchObject([{ date: expected }]);
+  });
+
   it('is reversed whole by one undo', () => {
     const { dataset, revisions } = applyCompletion(booked, { ...values, rebookingWeeks: 2 });
 

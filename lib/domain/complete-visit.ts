@@ -6,7 +6,8 @@ import { type Change, type ChangeContext, putRecord, removeRecord } from './chan
 import { findRecord } from './collection';
 import { markContacted } from './contact';
 import type { Dataset } from './dataset';
-import { getDatePart, getTimePart, toInstant, toLocalDate } from './dates';
+import { getTimePart, toInstant, toLocalDate } from './dates';
+import { getEarningDate } from './entry-defaults';
 import { createTimeSpan, findOccurrence, type OccurrenceKey } from './occurrences';
 import type { Appointment, Client, EarningEntry } from './records';
 import { detachOccurrence } from './series';
@@ -18,13 +19,14 @@ import {
 } from './visit-completion';
 
 function createEntry(
+  dataset: Dataset,
   appointment: Appointment,
   kind: EarningKind,
   context: ChangeContext,
 ): Omit<EarningEntry, 'amount'> {
   return {
     id: context.createId(),
-    date: getDatePart(appointment.startAt),
+    date: getEarningDate(dataset, appointment),
     kind,
     venueId: appointment.venueId,
     clientId: appointment.clientId,
@@ -88,7 +90,9 @@ export function createCompletionChange(
     const amount = completion[kind];
     const entry = records.entries[kind];
     if (amount)
-      change.push(putRecord('earnings', { ...(entry ?? createEntry(appointment, kind, context)), amount }));
+      change.push(
+        putRecord('earnings', { ...(entry ?? createEntry(dataset, appointment, kind, context)), amount }),
+      );
     else if (entry) change.push(removeRecord('earnings', entry.id));
   }
 

@@ -29,3 +29,8 @@ export function suggestVenueColour({ venues }: Pick<Dataset, 'venues'>): HueName
   const usedColours = listRecords(venues).map((venue) => venue.colour);
   return HUE_NAMES.find((hue) => !usedColours.includes(hue)) ?? HUE_NAMES[0];
 }
+
+/** A record without a venue can belong to any. */
+export function isAtOtherVenue(venueId: string | undefined, otherVenueId: string | undefined): boolean {
+  return venueId !== undefined && otherVenueId !== undefined && venueId !== otherVenueId;
+}

@@ -13,6 +13,7 @@ import type { DecimalSeparator } from './money';
 import { createTimeSpan, type Occurrence } from './occurrences';
 import type { EarningEntry, Memo, Visit } from './records';
 import { listByReference } from './references';
+import { isAtOtherVenue } from './venues';
 
 /** What the user records when an appointment is over. `sales` is the amount that the client spent. */
 export interface VisitCompletion extends Partial<Record<EarningKind, string>> {
@@ -106,10 +107,6 @@ export function listNightEntries(dataset: Dataset, shift: Occurrence): EarningEn
   }
 
   return listEntries(dataset, { startDate: shift.date, endDate: getDatePart(shift.endAt) }).filter(
-    (entry) => {
-      const isAtOtherVenue =
-        venueId !== undefined && entry.venueId !== undefined && entry.venueId !== venueId;
-      return !isAtOtherVenue && !ownEntries.includes(entry) && isInNight(entry);
-    },
+    (entry) => !isAtOtherVenue(entry.venueId, venueId) && !ownEntries.includes(entry) && isInNight(entry),
   );
 }

@@ -53,6 +53,18 @@ describe('a client’s appointment', () => {
     });
   });
 
+  it('says that amounts after midnight count towards the shift’s date', async () => {
+    const lateVisit = { ...BOOKED.appointments[0], startAt: '2027-02-06T00:30', endAt: '2027-02-06T01:30' };
+    await renderApp(
+      { ...BOOKED, appointments: [buildAppointment({ id: 'shift' }), lateVisit] },
+      '2027-02-06T01:00',
+    );
+
+    await pressControl('Complete Kenta Mori');
+
+    expect(screen.getByText(/^Counts towards Fri,? 5 Feb$/)).toBeVisible();
+  });
+
   it('stays planned when an amount cannot be read', async () => {
     const services = await renderApp(BOOKED, DURING_VISIT);
 
