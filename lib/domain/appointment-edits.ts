@@ -4,7 +4,7 @@ import {
   getAppointmentFields,
   isRepeating,
 } from './appointment-draft';
-import { createLinkUpdates } from './appointment-links';
+import { createLinkUpdates, createMissingVisit } from './appointment-links';
 import { type Change, type ChangeContext, putRecord, removeRecord } from './change';
 import { findRecord } from './collection';
 import type { Dataset } from './dataset';
@@ -81,7 +81,11 @@ export function createAddChange(
 
 function editStandalone({ dataset, occurrence: { appointment }, draft, context }: Edit): Change {
   const edited = createStandalone(draft, context, appointment);
-  const change = [putRecord('appointments', edited), ...createLinkUpdates(dataset, appointment, edited)];
+  const change = [
+    putRecord('appointments', edited),
+    ...createLinkUpdates(dataset, appointment, edited),
+    ...(appointment.clientId === undefined ? createMissingVisit(dataset, edited, context) : []),
+  ];
   if (!isRepeating(draft)) return change;
 
   // An appointment with a visit or earnings stays standalone, and its repeats become a separate series.

@@ -1,8 +1,9 @@
-import { type Change, putRecord } from './change';
+import { type Change, type ChangeContext, putRecord } from './change';
 import type { Dataset } from './dataset';
 import { getEarningDate } from './entry-defaults';
-import type { Appointment } from './records';
+import type { Appointment, EarningEntry } from './records';
 import { listByReference } from './references';
+import { findCompletionRecords } from './visit-completion';
 
 /** Returns `next` for a value that equalled `previous`. A value that the user set separately stays. */
 function followValue<Value>(value: Value, previous: Value, next: Value): Value {
@@ -33,4 +34,32 @@ export function createLinkUpdates(dataset: Dataset, before: Appointment, after: 
     }),
   );
   return [...visitUpdates, ...memoUpdates, ...entryUpdates];
+}
+
+function getSalesAmount({ kind, amount }: EarningEntry): string | undefined {
+  return kind === 'sales' ? amount : undefined;
+}
+
+/** Carries a corrected amount or kind of an entry over to the amount spent on the visit that it came from. */
+export function createSpentUpdates(dataset: Dataset, before: EarningEntry, after: EarningEntry): Change {
+  if (before.appointmentId === undefined) return [];
+  return listByReference(dataset.visits, 'appointmentId', before.appointmentId).map((visit) =>
+    putRecord('visits', {
+      ...visit,
+      spent: followValue(visit.spent, getSalesAmount(before), getSalesAmount(after)),
+    }),
+  );
+}
+
+/** Returns the visit of an appointment that was completed before it had a client, once it has one. */
+export function createMissingVisit(
+  dataset: Dataset,
+  appointment: Appointment,
+  context: ChangeContext,
+): Change {
+  const { id: appointmentId, clientId, startAt: at, venueId } = appointment;
+  const { visit, entries } = findCompletionRecords(dataset, appointmentId);
+  if (visit || !entries.sales || clientId === undefined) return [];
+  const spent = entries.sales.amount;
+  return [putRecord('visits', { id: context.createId(), appointmentId, clientId, at, venueId, spent })];
 }

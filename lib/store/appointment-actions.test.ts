@@ -214,6 +214,20 @@ describe('editOccurrence of a single appointment', () => {
     });
   });
 
+  it('records its sales as a visit when the client is added after completion', async () => {
+    const { store } = await createTestStore({
+      clients: buildClients(1),
+      appointments: [buildAppointment({ type: 'reservation', status: 'done' })],
+      earnings: [buildEarningEntry({ appointmentId: 'appointment-1' })],
+    });
+
+    await editOnDate(store, '2027-02-05', 'this', { clientId: 'client-1' });
+
+    expect(getSnapshot(store).visits).toMatchObject([
+      { clientId: 'client-1', appointmentId: 'appointment-1', at: '2027-02-05T20:00', spent: '250.00' },
+    ]);
+  });
+
   it('keeps the visit and earnings when it is deleted', async () => {
     const { store } = await createTestStore(completed);
 

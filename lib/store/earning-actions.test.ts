@@ -1,11 +1,11 @@
 import { listRecords } from '@/lib/domain/collection';
 import type { EntryFields } from '@/lib/domain/earning-form';
 import type { EarningEntry } from '@/lib/domain/records';
-import { buildAppointment, buildEarningEntry } from '@/tests/support/builders';
+import { buildAppointment, buildClient, buildEarningEntry, buildVisit } from '@/tests/support/builders';
 import { createTestStore, launchStore } from '@/tests/support/test-store';
 
 import type { AppStore } from './app-store';
-import { markCommissionsPaid, saveEntry, saveGoal } from './earning-actions';
+import { deleteEntry, markCommissionsPaid, saveEntry, saveGoal } from './earning-actions';
 
 const TIP: EntryFields = {
   date: '2027-02-05',
@@ -53,6 +53,34 @@ describe('saveEntry', () => {
         createdAt: '2027-02-01T12:00:00.000Z',
       },
     ]);
+  });
+});
+
+describe('the sales entry of a completed visit', () => {
+  const completed = {
+    clients: [buildClient()],
+    appointments: [buildAppointment({ clientId: 'client-1', status: 'done' })],
+    visits: [buildVisit({ appointmentId: 'appointment-1', spent: '250.00' })],
+    earnings: [buildEarningEntry({ appointmentId: 'appointment-1' })],
+  };
+
+  function getSpent(store: AppStore): string | undefined {
+    return listRecords(store.state.getState().dataset.visits)[0].spent;
+  }
+
+  it.each([
+    ['sales', '40.00'],
+    ['tip', undefined],
+  ] as const)('when corrected to 40.00 of %s, sets the amount spent to %s', async (kind, expected) => {
+    const { store } = await createTestStore(completed);
+    await saveEntry(store, { ...TIP, kind }, 'entry-1');
+    expect(getSpent(store)).toBe(expected);
+  });
+
+  it('leaves the amount spent on the visit when it is deleted', async () => {
+    const { store } = await createTestStore(completed);
+    await deleteEntry(store, 'entry-1');
+    expect(getSpent(store)).toBe('250.00');
   });
 });
 

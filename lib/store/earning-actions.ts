@@ -1,3 +1,4 @@
+import { createSpentUpdates } from '@/lib/domain/appointment-links';
 import { putRecord, removeRecord } from '@/lib/domain/change';
 import { findRecord } from '@/lib/domain/collection';
 import type { EntryFields } from '@/lib/domain/earning-form';
@@ -8,17 +9,16 @@ import type { AppStore, CommitResult } from './app-store';
 export function saveEntry(store: AppStore, fields: EntryFields, entryId?: string): Promise<CommitResult> {
   return store.commit((dataset, { now, createId }) => {
     const stored = findRecord(dataset.earnings, entryId);
-    return [
-      putRecord('earnings', {
-        ...fields,
-        id: stored?.id ?? createId(),
-        venueId: fields.venueId ?? undefined,
-        clientId: fields.clientId ?? undefined,
-        appointmentId: stored?.appointmentId,
-        payoutStatus: fields.kind === 'commission' ? fields.payoutStatus : undefined,
-        createdAt: stored?.createdAt ?? now.toISOString(),
-      }),
-    ];
+    const entry = {
+      ...fields,
+      id: stored?.id ?? createId(),
+      venueId: fields.venueId ?? undefined,
+      clientId: fields.clientId ?? undefined,
+      appointmentId: stored?.appointmentId,
+      payoutStatus: fields.kind === 'commission' ? fields.payoutStatus : undefined,
+      createdAt: stored?.createdAt ?? now.toISOString(),
+    };
+    return [putRecord('earnings', entry), ...(stored ? createSpentUpdates(dataset, stored, entry) : [])];
   });
 }
 
