@@ -4,7 +4,7 @@ import type { NotificationPermission } from '@/lib/services/notifier';
 import type { DeviceLocale } from '@/lib/services/system';
 
 export interface AppState {
-  /** `new` is a fresh install, until the first commit. After `failed`, `dataset` is empty and commits are refused. */
+  /** `new` is a fresh install, until the first commit. After `failed`, `dataset` has no records and commits are refused. */
   loadStatus: 'loading' | 'new' | 'ready' | 'failed';
   dataset: Dataset;
   /** Decides what is masked. It changes before, and regardless of, the write of `settings.discreet`. */

@@ -87,14 +87,24 @@ export function createAppStore(services: Services): AppStore {
     });
   }
 
+  function publishLoaded(loadStatus: 'ready' | 'failed', dataset: Dataset): void {
+    state.setState({
+      loadStatus,
+      dataset,
+      isDiscreet: state.getState().isDiscreet || dataset.settings.discreet,
+    });
+  }
+
   async function loadDataset(): Promise<void> {
     try {
       const dataset = await repository.load();
-      const isDiscreet = state.getState().isDiscreet || (dataset?.settings.discreet ?? false);
-      state.setState(dataset ? { loadStatus: 'ready', dataset, isDiscreet } : { loadStatus: 'new' });
+      if (dataset) publishLoaded('ready', dataset);
+      else state.setState({ loadStatus: 'new' });
     } catch (error) {
       errorLog.record(error);
-      state.setState({ loadStatus: 'failed' });
+      // A restore keeps discreet mode, biometrics and the entitlement, so they must outlive an unreadable shard.
+      const { settings, device } = repository.getLoadedPreferences() ?? state.getState().dataset;
+      publishLoaded('failed', createDataset({ settings }, device));
     }
   }
 

@@ -4,6 +4,7 @@ import { putRecord } from '@/lib/domain/change';
 import { countRecords, listRecords } from '@/lib/domain/collection';
 import { createSnapshot } from '@/lib/domain/dataset';
 import { DAY_MS } from '@/lib/domain/dates';
+import { isShardKey } from '@/lib/storage/manifest';
 import { BACKUP_CREATED_AT, BACKUP_PASSWORD, ignoreProgress } from '@/tests/support/backups';
 import {
   buildClient,
@@ -113,6 +114,23 @@ describe('restoreBackup', () => {
 
     expect(store.state.getState().loadStatus).toBe('ready');
     expect(listRecords(store.state.getState().dataset.clients)).toEqual([buildClient()]);
+  });
+
+  it('keeps discreet mode, biometrics and the entitlement when a shard was unreadable', async () => {
+    const device = { biometricEnabled: true, entitlement: LIFETIME_ENTITLEMENT };
+    const services = await createSeededServices({
+      clients: buildClients(1),
+      settings: { discreet: true },
+      device,
+    });
+    await services.keyValueStorage.removeKeys((await services.keyValueStorage.listKeys()).filter(isShardKey));
+
+    await restoreBackup(await launchStore(services), buildContents({ clients: buildClients(2) }));
+
+    expect((await launchStore(services)).state.getState()).toMatchObject({
+      isDiscreet: true,
+      dataset: { device },
+    });
   });
 
   it('keeps the previous records when the process dies midway', async () => {
