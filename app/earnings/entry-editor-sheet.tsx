@@ -8,7 +8,7 @@ import { Sheet } from '@/components/overlays/sheet';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { SheetParams } from '@/constants/routes';
-import { useAppStore, useFormatter } from '@/hooks/use-app-store';
+import { useAppStore, useFormatter, useToday } from '@/hooks/use-app-store';
 import { useCloseLayer } from '@/hooks/use-overlays';
 import { useResultReport } from '@/hooks/use-result-report';
 import { findRecord } from '@/lib/domain/collection';
@@ -42,15 +42,18 @@ function EntryForm({ entryId, initialValues, occurrence }: EntryFormProps): Reac
     resolver: zodResolver(createEntryFormSchema(deviceLocale.decimalSeparator)),
     defaultValues: createEntryFields(initialValues, deviceLocale.decimalSeparator),
   });
+  const currentMonth = getMonth(useToday());
   const isNew = entryId === undefined;
 
   /** Resolves whether the entry was stored, and then shows its month on Earnings. */
   async function submitEntry(fields: EntryFields, { canUndo }: { canUndo: boolean }): Promise<boolean> {
     const result = await saveEntry(store, fields, entryId);
     if (!reportResult(result, { message: t('earnings.entry.saved'), canUndo })) return false;
+    const month = getMonth(fields.date);
+    // Without a month the tab follows the current one.
     navigation.navigate(
       'Tabs',
-      { screen: 'Earnings', params: { month: getMonth(fields.date) } },
+      { screen: 'Earnings', params: { month: month === currentMonth ? undefined : month } },
       { pop: true },
     );
     return true;

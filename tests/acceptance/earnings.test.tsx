@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '@/dev/fakes/fake-services';
 import { listRecords } from '@/lib/domain/collection';
+import { toInstant } from '@/lib/domain/dates';
 import type { EarningEntry } from '@/lib/domain/records';
 
 import {
@@ -145,6 +146,15 @@ describe('the entry form', () => {
     await pressControl('Save');
     expect(screen.getByText('January 2027')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Sales, $250' })).toBeVisible();
+  });
+
+  it('leaves the tab following the current month after a save', async () => {
+    const services = await openEarnings({}, '2027-01-31T21:00');
+    await pressControl('Add entry');
+    await enterText('Amount', '250');
+    await pressControl('Save');
+    await act(async () => services.clock.setNow(toInstant('2027-02-01T18:00')));
+    expect(screen.getByText('February 2027')).toBeVisible();
   });
 
   it('removes the venue from an entry', async () => {
