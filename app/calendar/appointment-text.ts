@@ -36,9 +36,8 @@ export function formatTimeRange({ t, formatTime }: Formatter, { startAt, endAt }
   });
 }
 
-/** A short appointment inside the hour that daylight saving skips would otherwise come out negative. */
 export function formatSpanDuration({ formatDuration }: Formatter, { startAt, endAt }: TimeSpan): string {
-  return formatDuration(Math.max(0, countElapsedMinutes(startAt, endAt)));
+  return formatDuration(countElapsedMinutes(startAt, endAt));
 }
 
 export function formatInterval(t: TFunction, weekCount = 1): string {

@@ -94,9 +94,12 @@ export function toInstant(dateTime: string): Date {
   return new Date(`${dateTime}:00`);
 }
 
-/** Returns elapsed minutes, which differ from wall-clock minutes across a daylight saving change. */
+/**
+ * Returns elapsed minutes, which differ from wall-clock minutes across a daylight saving change. The result is
+ * never negative, even when `startAt` is in the hour that the change skips.
+ */
 export function countElapsedMinutes(startAt: string, endAt: string): number {
-  return (toInstant(endAt).getTime() - toInstant(startAt).getTime()) / MINUTE_MS;
+  return Math.max(0, (toInstant(endAt).getTime() - toInstant(startAt).getTime()) / MINUTE_MS);
 }
 
 export function countWallClockMinutes(startAt: string, endAt: string): number {

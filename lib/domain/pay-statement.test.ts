@@ -105,6 +105,11 @@ it.each([
   expect(calculate({ appointments }, { roundingUnit }).takeHome).toBe(expected);
 });
 
+it('subtracts no wages for a shift in the hour that daylight saving skips', () => {
+  const appointments = [buildShift('2027-03-14T02:30', '2027-03-14T03:00')];
+  expect(calculate({ appointments }, { range: getMonthRange('2027-03') }).takeHome).toBe(0);
+});
+
 it('is negative when deductions exceed pay', () => {
   expect(calculate({ deductions: [buildDeduction({ venueId })] }).takeHome).toBe(-7_000);
 });
