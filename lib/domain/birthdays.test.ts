@@ -33,3 +33,7 @@ it('gives the age at the next birthday', () => {
 it('gives no age without a birth year', () => {
   expect(getNextAge({ month: 2, day: 29 }, '2027-02-05')).toBeUndefined();
 });
+
+it('gives no age for an imported birthday that is in the future', () => {
+  expect(getNextAge({ month: 2, day: 8, year: 2029 }, '2027-02-05')).toBeUndefined();
+});

@@ -28,8 +28,9 @@ export function isBirthdayNear(birthday: Birthday, today: string): boolean {
   return countDaysUntilBirthday(birthday, today) <= BADGE_DAY_COUNT;
 }
 
-/** Returns the age at the first birthday on or after `today`, or undefined without a birth year. */
+/** Returns the age at the first birthday on or after `today`, or undefined without a past birth year. */
 export function getNextAge(birthday: Birthday, today: string): number | undefined {
   if (birthday.year === undefined) return undefined;
-  return Number(getNextBirthday(birthday, today).slice(0, 4)) - birthday.year;
+  const age = Number(getNextBirthday(birthday, today).slice(0, 4)) - birthday.year;
+  return age > 0 ? age : undefined;
 }
