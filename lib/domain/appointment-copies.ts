@@ -1,8 +1,7 @@
 import { type AppointmentDraft, createDraft } from './appointment-draft';
 import type { Dataset } from './dataset';
-import { addDays, countDaysBetween, getDatePart } from './dates';
+import { addDays, countDaysBetween, DAYS_PER_WEEK, getDatePart } from './dates';
 import { expandAppointment, type Occurrence } from './occurrences';
-import { DAYS_PER_WEEK } from './recurrence';
 import { listByReference } from './references';
 
 /** Returns a planned copy of `occurrence` on `date`, which does not repeat. */

@@ -8,10 +8,10 @@ import { createLinkUpdates, createMissingVisit } from './appointment-links';
 import { type Change, type ChangeContext, putRecord, removeRecord } from './change';
 import { findRecord } from './collection';
 import type { Dataset } from './dataset';
-import { addDays, countDaysBetween, getWeekday } from './dates';
+import { addDays, countDaysBetween, DAYS_PER_WEEK, getWeekday } from './dates';
 import { findOccurrence, type Occurrence, type OccurrenceKey } from './occurrences';
 import type { Appointment, RepeatRule } from './records';
-import { DAYS_PER_WEEK, findFirstOccurrenceDate, getOffsetFromMonday } from './recurrence';
+import { findFirstOccurrenceDate, getOffsetFromMonday } from './recurrence';
 import { isReferenced } from './references';
 import { deleteFollowingOccurrences, detachOccurrence, type SeriesScope } from './series';
 

@@ -1,4 +1,4 @@
-import { countDaysBetween, padTwoDigits } from './dates';
+import { countDaysBetween, joinDate } from './dates';
 import type { Birthday } from './records';
 
 const BADGE_DAY_COUNT = 7;
@@ -9,7 +9,7 @@ function isLeapYear(year: number): boolean {
 
 function getBirthdayInYear({ month, day }: Birthday, year: number): string {
   const observedDay = month === 2 && day === 29 && !isLeapYear(year) ? 28 : day;
-  return `${year}-${padTwoDigits(month)}-${padTwoDigits(observedDay)}`;
+  return joinDate(year, month, observedDay);
 }
 
 /** Returns the first birthday on or after `referenceDate`. 29 February falls on the 28th in a common year. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MAX_NAME_LENGTH, MAX_PHONE_NUMBER_LENGTH, MAX_TAG_COUNT, MAX_TAG_LENGTH } from '@/constants/limits';
 
-import { padTwoDigits } from './dates';
+import { joinDate } from './dates';
 import { createTextSchema, nameSchema, noteSchema } from './field-schemas';
 import { type Birthday, birthdaySchema, type Client } from './records';
 import { normalizeSearchText } from './search-text';
@@ -79,7 +79,7 @@ function createBirthdayInputSchema(today: string): z.ZodType<Birthday | undefine
         isYearInvalid ? 'clients.validation.birthYear' : 'validation.impossibleDate',
       );
     }
-    if (year !== undefined && `${year}-${padTwoDigits(month)}-${padTwoDigits(day)}` > today)
+    if (year !== undefined && joinDate(year, month, day) > today)
       return reportIssue(context, 'clients.validation.birthdayInFuture');
     return birthday.data;
   });

@@ -13,6 +13,9 @@ export interface DateRange {
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
+export const DAYS_PER_WEEK = 7;
+/** Stands in for an unknown year, because it has every month and day. */
+export const LEAP_YEAR = 2000;
 
 /** Returns the number of days from 1970-01-01 to `date`. Date-only strings parse without a time zone. */
 export function toDayNumber(date: string): number {
@@ -79,9 +82,14 @@ export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
+/** `month` counts from 1. The parts are not validated. */
+export function joinDate(year: number, month: number, day: number): string {
+  return `${year}-${padTwoDigits(month)}-${padTwoDigits(day)}`;
+}
+
 /** Returns the date of `instant` in the phone's time zone. */
 export function toLocalDate(instant: Date): string {
-  return `${instant.getFullYear()}-${padTwoDigits(instant.getMonth() + 1)}-${padTwoDigits(instant.getDate())}`;
+  return joinDate(instant.getFullYear(), instant.getMonth() + 1, instant.getDate());
 }
 
 export function toLocalDateTime(instant: Date): string {

@@ -9,10 +9,10 @@ import {
 } from './appointment-draft';
 import { findRecord } from './collection';
 import type { Dataset } from './dataset';
-import { addDays } from './dates';
+import { addDays, DAYS_PER_WEEK } from './dates';
 import { listOccurrences, type Occurrence, type OccurrenceKey } from './occurrences';
 import type { Appointment } from './records';
-import { DAYS_PER_WEEK, listOccurrenceDates } from './recurrence';
+import { listOccurrenceDates } from './recurrence';
 
 type Booking = Pick<Appointment, 'type' | 'clientId' | 'startAt' | 'endAt'>;
 

@@ -2,6 +2,7 @@ import {
   addDays,
   addMonths,
   type DateRange,
+  DAYS_PER_WEEK,
   getMonth,
   getMonthRange,
   getWeekday,
@@ -9,7 +10,6 @@ import {
 } from './dates';
 import type { PayPeriod, Venue } from './records';
 
-const DAYS_PER_WEEK = 7;
 const MID_MONTH_CLOSING_DAY = 15;
 export const LAST_CLOSING_DAY = 31;
 

@@ -16,7 +16,7 @@ import {
   EARNING_KINDS,
 } from '@/constants/record-kinds';
 
-import { countWallClockMinutes, padTwoDigits } from './dates';
+import { countWallClockMinutes, joinDate, LEAP_YEAR } from './dates';
 import {
   amountSchema,
   createTextSchema,
@@ -31,7 +31,6 @@ import {
 } from './field-schemas';
 
 const MAX_DURATION_MINUTES = 24 * 60;
-const LEAP_YEAR = 2000;
 
 /** With `repeatRuleId`, the appointment is a series: it supplies the times and its rule supplies the dates. */
 const appointmentSchema = z
@@ -69,8 +68,7 @@ export type RepeatRule = z.infer<typeof repeatRuleSchema>;
 export const birthdaySchema = z
   .object({ month: z.int(), day: z.int(), year: z.int().min(1900).max(9999).optional() })
   .refine(
-    ({ month, day, year = LEAP_YEAR }) =>
-      dateSchema.safeParse(`${year}-${padTwoDigits(month)}-${padTwoDigits(day)}`).success,
+    ({ month, day, year = LEAP_YEAR }) => dateSchema.safeParse(joinDate(year, month, day)).success,
     'validation.impossibleDate',
   );
 export type Birthday = z.infer<typeof birthdaySchema>;

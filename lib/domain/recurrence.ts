@@ -1,8 +1,7 @@
 import { memoizeByIdentity } from './collection';
-import { addDays, type DateRange, fromDayNumber, toDayNumber } from './dates';
+import { addDays, type DateRange, DAYS_PER_WEEK, fromDayNumber, toDayNumber } from './dates';
 import type { RepeatRule } from './records';
 
-export const DAYS_PER_WEEK = 7;
 /** Day number of Monday 29 December 1969, from which weeks are counted. */
 const FIRST_MONDAY = -3;
 

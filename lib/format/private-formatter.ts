@@ -1,11 +1,10 @@
-import { padTwoDigits } from '@/lib/domain/dates';
+import { joinDate, LEAP_YEAR } from '@/lib/domain/dates';
 import type { Birthday } from '@/lib/domain/records';
 
 import type { DateFormatter } from './date-formatter';
 
 export const MASK = '•••••';
 const NAME_MASK = '•••';
-const LEAP_YEAR = 2000;
 
 /** A flag, or one character with its marks, modifiers and joined emoji. Hermes has no Intl.Segmenter. */
 const FIRST_CHARACTER_PATTERN =
@@ -70,7 +69,7 @@ export function createPrivateFormatter({
     formatInitials: (name) => name.split(/\s+/, 2).map(getInitial).join('').toUpperCase(),
     formatPrivateText: (text) => text,
     formatBirthday({ month, day, year }) {
-      const date = `${year ?? LEAP_YEAR}-${padTwoDigits(month)}-${padTwoDigits(day)}`;
+      const date = joinDate(year ?? LEAP_YEAR, month, day);
       return year === undefined
         ? dateFormatter.formatMonthAndDay(date)
         : dateFormatter.formatDateWithYear(date);
