@@ -4,6 +4,7 @@ import { type Change, type ChangeContext, putRecord } from './change';
 import { listRecords } from './collection';
 import type { Dataset } from './dataset';
 import { noteSchema } from './field-schemas';
+import { groupByKey } from './group-by-key';
 import { type Client, clientSchema } from './records';
 import { normalizeSearchText } from './search-text';
 
@@ -54,11 +55,7 @@ export function separateDuplicates(
   dataset: Dataset,
   rows: ImportedClient[],
 ): { newClients: ImportedClient[]; duplicates: ImportedClient[] } {
-  const storedByName = new Map<string, Client[]>();
-  for (const client of listRecords(dataset.clients)) {
-    const nameKey = getNameKey(client);
-    storedByName.set(nameKey, [...(storedByName.get(nameKey) ?? []), client]);
-  }
+  const storedByName = groupByKey<Client>(listRecords(dataset.clients), getNameKey);
 
   const rowKeys = new Set<string>();
   const newClients: ImportedClient[] = [];

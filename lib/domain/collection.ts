@@ -1,3 +1,5 @@
+import { groupByKey } from './group-by-key';
+
 /**
  * An immutable set of records, split into shards by id. A change copies only the shards that it touches, so
  * storage writes only those, and whatever is memoized per shard stays valid for all the others.
@@ -72,16 +74,6 @@ export function replaceRecord<Item extends Identified>(
 export function createIndex<Item>(
   getKey: (record: Item) => string | undefined,
 ): (collection: Collection<Item>, key: string) => Item[] {
-  const groupShard = memoizeByIdentity((shard: Shard<Item>) => {
-    const groups = new Map<string, Item[]>();
-    for (const record of shard) {
-      const key = getKey(record);
-      if (key === undefined) continue;
-      const group = groups.get(key);
-      if (group) group.push(record);
-      else groups.set(key, [record]);
-    }
-    return groups;
-  });
+  const groupShard = memoizeByIdentity((shard: Shard<Item>) => groupByKey(shard, getKey));
   return (collection, key) => listRecords(collection.map((shard) => groupShard(shard).get(key) ?? []));
 }

@@ -3,6 +3,7 @@ import type { EarningKind } from '@/constants/record-kinds';
 import { createIndex } from './collection';
 import type { Dataset } from './dataset';
 import { type DateRange, getMonth, isDateInRange, listMonths } from './dates';
+import { groupByKey } from './group-by-key';
 import { sumAmounts, toHundredths } from './money';
 import type { EarningEntry } from './records';
 import { sortByKey } from './sort-by-key';
@@ -34,12 +35,7 @@ export function listEntries(dataset: Pick<Dataset, 'earnings'>, range: DateRange
 
 /** Returns the days and each day's entries newest first. */
 export function groupEntriesByDay(entries: readonly EarningEntry[]): EarningDay[] {
-  const entriesByDate = new Map<string, EarningEntry[]>();
-  for (const entry of sortEntries(entries).reverse()) {
-    const dayEntries = entriesByDate.get(entry.date);
-    if (dayEntries) dayEntries.push(entry);
-    else entriesByDate.set(entry.date, [entry]);
-  }
+  const entriesByDate = groupByKey(sortEntries(entries).reverse(), ({ date }) => date);
   return Array.from(entriesByDate, ([date, dayEntries]) => ({
     date,
     total: sumAmounts(dayEntries),

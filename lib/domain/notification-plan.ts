@@ -1,5 +1,6 @@
 import { getReminderInstant } from './appointment-reminders';
 import { getDatePart, toInstant } from './dates';
+import { groupByKey } from './group-by-key';
 import type { OccurrenceKey } from './occurrences';
 import { MAX_PENDING_NOTIFICATION_COUNT, type Reminder } from './reminders';
 
@@ -49,12 +50,7 @@ function mergeClientReminders(fireAt: string, reminders: Reminder[]): Notificati
 
 /** Returns the notifications that the operating system should hold. `reminders` must be in order of time. */
 export function planNotifications(reminders: Reminder[], now: Date): PlannedNotification[] {
-  const remindersByMinute = new Map<string, Reminder[]>();
-  for (const reminder of reminders) {
-    const minuteReminders = remindersByMinute.get(reminder.fireAt);
-    if (minuteReminders) minuteReminders.push(reminder);
-    else remindersByMinute.set(reminder.fireAt, [reminder]);
-  }
+  const remindersByMinute = groupByKey(reminders, ({ fireAt }) => fireAt);
 
   const notifications: PlannedNotification[] = [];
   for (const [minute, minuteReminders] of remindersByMinute) {
