@@ -6,7 +6,8 @@ import type { SheetParams } from '@/constants/routes';
 import { useAppStore, useFormatter, useToday } from '@/hooks/use-app-store';
 import { useCloseLayer } from '@/hooks/use-overlays';
 import { useResultReport } from '@/hooks/use-result-report';
-import { createRebookingDraft, findLatestClientOccurrence } from '@/lib/domain/appointment-copies';
+import { createRebookingDraft } from '@/lib/domain/appointment-copies';
+import { findLatestClientOccurrence } from '@/lib/domain/client-history';
 import { addAppointment } from '@/lib/store/appointment-actions';
 
 import { AppointmentEditorSheet } from './appointment-editor-sheet';

@@ -1,6 +1,5 @@
-import type { Dataset } from './dataset';
 import { addDays, type DateRange, getDatePart, getTimePart } from './dates';
-import { endsOnNextDay, listOccurrences, type Occurrence } from './occurrences';
+import { endsOnNextDay, listOccurrences, type Occurrence, type Schedule } from './occurrences';
 
 export interface AgendaItem {
   occurrence: Occurrence;
@@ -16,10 +15,7 @@ function continuesIntoNextDay(occurrence: Occurrence): boolean {
   return endsOnNextDay(occurrence) && getTimePart(occurrence.endAt) !== '00:00';
 }
 
-export function createAgenda(
-  schedule: Pick<Dataset, 'appointments' | 'repeatRules'>,
-  { startDate, endDate }: DateRange,
-): Agenda {
+export function createAgenda(schedule: Schedule, { startDate, endDate }: DateRange): Agenda {
   const agenda = new Map<string, AgendaItem[]>();
   function addItem(date: string, item: AgendaItem): void {
     if (date < startDate || date > endDate) return;

@@ -1,8 +1,6 @@
 import { type AppointmentDraft, createDraft } from './appointment-draft';
-import type { Dataset } from './dataset';
-import { addDays, countDaysBetween, DAYS_PER_WEEK, getDatePart } from './dates';
-import { expandAppointment, type Occurrence } from './occurrences';
-import { listByReference } from './references';
+import { addDays, countDaysBetween, DAYS_PER_WEEK } from './dates';
+import type { Occurrence } from './occurrences';
 
 /** Returns a planned copy of `occurrence` on `date`, which does not repeat. */
 export function createCopyDraft(occurrence: Occurrence, date: string): AppointmentDraft {
@@ -22,24 +20,4 @@ export function createRebookingDraft(
   today: string,
 ): AppointmentDraft {
   return { ...createCopyDraft(occurrence, getRebookingDate(occurrence.date, weekCount, today)), note: '' };
-}
-
-/** Returns the client's latest occurrence that started on or before `today` and was not cancelled. */
-export function findLatestClientOccurrence(
-  dataset: Dataset,
-  clientId: string,
-  today: string,
-): Occurrence | undefined {
-  return listByReference(dataset.appointments, 'clientId', clientId)
-    .filter(({ status }) => status !== 'cancelled')
-    .flatMap((appointment) =>
-      expandAppointment(dataset, appointment, {
-        startDate: getDatePart(appointment.startAt),
-        endDate: today,
-      }),
-    )
-    .reduce<Occurrence | undefined>(
-      (latest, occurrence) => (latest && latest.startAt >= occurrence.startAt ? latest : occurrence),
-      undefined,
-    );
 }

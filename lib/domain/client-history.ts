@@ -1,7 +1,7 @@
 import type { Dataset } from './dataset';
 import { addDays, getDatePart } from './dates';
 import { toHundredths } from './money';
-import { expandAppointment, type Occurrence } from './occurrences';
+import { expandAppointment, type Occurrence, type Schedule } from './occurrences';
 import type { Visit } from './records';
 import { listByReference } from './references';
 import { sortByKey } from './sort-by-key';
@@ -14,8 +14,6 @@ export interface HistoryEntry {
   occurrence?: Occurrence;
   visit?: Visit;
 }
-
-type Schedule = Pick<Dataset, 'appointments' | 'repeatRules'>;
 
 const EARLIEST_DATE = '1900-01-01';
 /** How far past its start, or past today, a series is expanded in search of upcoming occurrences. */
@@ -84,4 +82,14 @@ export function listUpcomingEntries(dataset: Schedule, clientId: string, now: st
     .filter(({ startAt }) => startAt > now)
     .map((occurrence) => createAppointmentEntry(occurrence));
   return sortByKey(entries, ({ at }) => at);
+}
+
+/** Returns the client's latest occurrence that started on or before `today` and was not cancelled. */
+export function findLatestClientOccurrence(
+  dataset: Schedule,
+  clientId: string,
+  today: string,
+): Occurrence | undefined {
+  const occurrences = listClientOccurrences(dataset, clientId, EARLIEST_DATE, () => today);
+  return sortByKey(occurrences, ({ startAt }) => startAt).at(-1);
 }

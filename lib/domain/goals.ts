@@ -1,7 +1,7 @@
 import { listRecords } from './collection';
 import type { Dataset } from './dataset';
 import { addDays, countDaysBetween, getDatePart, getMonthRange } from './dates';
-import { listOccurrences } from './occurrences';
+import { listOccurrences, type Schedule } from './occurrences';
 import type { MonthlyGoal } from './records';
 import { sortByKey } from './sort-by-key';
 
@@ -30,11 +30,7 @@ export function getGoalPercent(total: number, goalAmount: number): number {
 }
 
 /** A planned shift remains until it ends, and belongs to the month in which it starts. `now` is a local date-time. */
-export function getRemainingTime(
-  dataset: Pick<Dataset, 'appointments' | 'repeatRules'>,
-  month: string,
-  now: string,
-): RemainingTime {
+export function getRemainingTime(dataset: Schedule, month: string, now: string): RemainingTime {
   const { startDate, endDate } = getMonthRange(month);
   const today = getDatePart(now);
   if (endDate < addDays(today, -1)) return { shiftCount: 0, dayCount: 0 };

@@ -29,7 +29,7 @@ export interface OccurrenceKey {
 }
 
 export type TimeSpan = Pick<Occurrence, 'startAt' | 'endAt'>;
-type Schedule = Pick<Dataset, 'appointments' | 'repeatRules'>;
+export type Schedule = Pick<Dataset, 'appointments' | 'repeatRules'>;
 
 const SERIES_INDEX_KEY = 'series';
 const listByStartMonth = createIndex(({ repeatRuleId, startAt }: Appointment) =>
