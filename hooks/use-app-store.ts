@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
-import { toLocalDate } from '@/lib/domain/dates';
+import { toLocalDate, toLocalDateTime } from '@/lib/domain/dates';
 import type { Formatter } from '@/lib/format/formatter';
 import type { Services } from '@/lib/services/services';
 import { type AppState, selectIsPremium } from '@/lib/store/app-state';
@@ -32,6 +32,11 @@ export function useFormatter(): Formatter {
 /** Changes at midnight. */
 export function useToday(): string {
   return useAppState((state) => toLocalDate(state.now));
+}
+
+/** Returns the local date-time, which changes each minute. */
+export function useLocalNow(): string {
+  return useAppState((state) => toLocalDateTime(state.now));
 }
 
 export function useIsPremium(): boolean {

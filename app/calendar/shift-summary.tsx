@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section, SectionLabel } from '@/components/ui/section';
-import { useAppState, useAppStore, useFormatter } from '@/hooks/use-app-store';
+import { useAppStore, useFormatter, useLocalNow } from '@/hooks/use-app-store';
 import { findRecord } from '@/lib/domain/collection';
-import { getTimePart, toLocalDateTime } from '@/lib/domain/dates';
+import { getTimePart } from '@/lib/domain/dates';
 import { sumAmounts, toHundredths } from '@/lib/domain/money';
 import { createTimeSpan, type Occurrence } from '@/lib/domain/occurrences';
 import { canEndAt, listNightEntries } from '@/lib/domain/visit-completion';
@@ -26,7 +26,7 @@ interface ShiftSummaryProps {
 export function ShiftSummary({ shift, endTime, onChangeEndTime }: ShiftSummaryProps): ReactElement {
   const store = useAppStore();
   const { t, formatAmount, formatClientName } = useFormatter();
-  const now = useAppState((state) => toLocalDateTime(state.now));
+  const now = useLocalNow();
   // The dataset is the one from before the save, whose own entries would otherwise appear as the sheet closes.
   const [dataset] = useState(() => store.state.getState().dataset);
   const span = createTimeSpan(shift.date, getTimePart(shift.startAt), endTime);

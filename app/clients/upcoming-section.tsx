@@ -1,9 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { useAppState, useFormatter } from '@/hooks/use-app-store';
+import { useAppState, useFormatter, useLocalNow } from '@/hooks/use-app-store';
 import { useOverlays } from '@/hooks/use-overlays';
 import { listUpcomingEntries } from '@/lib/domain/client-history';
-import { toLocalDateTime } from '@/lib/domain/dates';
 
 import { DetailSection, PagedCard } from './detail-section';
 import { HistoryRow } from './history-row';
@@ -13,7 +12,7 @@ export function UpcomingSection({ clientId }: { clientId: string }): ReactElemen
   const { openSheet } = useOverlays();
   const appointments = useAppState((state) => state.dataset.appointments);
   const repeatRules = useAppState((state) => state.dataset.repeatRules);
-  const now = useAppState((state) => toLocalDateTime(state.now));
+  const now = useLocalNow();
   const entries = useMemo(
     () => listUpcomingEntries({ appointments, repeatRules }, clientId, now),
     [appointments, repeatRules, clientId, now],

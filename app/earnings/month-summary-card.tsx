@@ -6,9 +6,8 @@ import { Divider } from '@/components/ui/card';
 import { StatRow } from '@/components/ui/stat-row';
 import { Text } from '@/components/ui/text';
 import { EARNING_KINDS } from '@/constants/record-kinds';
-import { useAppState, useFormatter } from '@/hooks/use-app-store';
+import { useAppState, useFormatter, useLocalNow } from '@/hooks/use-app-store';
 import { useOverlays } from '@/hooks/use-overlays';
-import { toLocalDateTime } from '@/lib/domain/dates';
 import { sumByKind } from '@/lib/domain/earnings';
 import { findGoal, getGoalPace, getRemainingTime } from '@/lib/domain/goals';
 import { sumAmounts, toHundredths } from '@/lib/domain/money';
@@ -26,7 +25,7 @@ function PaceText({ month, total, goalAmount }: PaceTextProps): ReactElement {
   const { t, formatAmount } = useFormatter();
   const appointments = useAppState((state) => state.dataset.appointments);
   const repeatRules = useAppState((state) => state.dataset.repeatRules);
-  const now = useAppState((state) => toLocalDateTime(state.now));
+  const now = useLocalNow();
   const remainingTime = useMemo(
     () => getRemainingTime({ appointments, repeatRules }, month, now),
     [appointments, repeatRules, month, now],

@@ -19,3 +19,8 @@ export interface AppState {
 export function selectIsPremium({ dataset, now }: AppState): boolean {
   return hasPremium(dataset.device.entitlement, now);
 }
+
+/** True while storage may hold records that `dataset` lacks. */
+export function selectHasUnreadData({ loadStatus }: AppState): boolean {
+  return loadStatus === 'loading' || loadStatus === 'failed';
+}

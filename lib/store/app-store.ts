@@ -9,7 +9,7 @@ import { createUndoChange, isUserEdit } from '@/lib/domain/undo';
 import type { Services } from '@/lib/services/services';
 import { createRepository } from '@/lib/storage/repository';
 
-import type { AppState } from './app-state';
+import { type AppState, selectHasUnreadData } from './app-state';
 import { createTaskQueue } from './task-queue';
 
 export interface CommitFailure {
@@ -70,9 +70,9 @@ export function createAppStore(services: Services): AppStore {
   /** `undoBaselines` lets an undo restore the record counts from before the change that it reverses. */
   function commitChange(calculateChange: ChangeCalculator, undoBaselines: Dataset[]): Promise<CommitResult> {
     return enqueueWrite(async (): Promise<CommitResult> => {
-      const { dataset, loadStatus } = state.getState();
-      if (loadStatus === 'loading' || loadStatus === 'failed') return { ok: false, reason: 'unreadData' };
+      if (selectHasUnreadData(state.getState())) return { ok: false, reason: 'unreadData' };
 
+      const { dataset } = state.getState();
       const now = clock.getNow();
       const applied = applyChange(dataset, calculateChange(dataset, { now, createId: random.createId }));
       const exceededLimit = findExceededLimit(applied.dataset, [dataset, ...undoBaselines]);

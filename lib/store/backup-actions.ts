@@ -13,6 +13,7 @@ import { toLocalDate } from '@/lib/domain/dates';
 import type { DeviceState } from '@/lib/domain/settings';
 import type { SharedFile } from '@/lib/services/files';
 
+import { selectHasUnreadData } from './app-state';
 import type { AppStore, CommitResult, WriteResult } from './app-store';
 import { pickFile, runTransfer, type TransferFailure } from './file-actions';
 
@@ -35,10 +36,9 @@ export function createBackup(
   onProgress: ProgressListener,
 ): Promise<({ ok: true } & ExportedBackup) | TransferFailure<'unreadData' | 'tooLarge'>> {
   return runTransfer(store, async () => {
-    const { dataset, loadStatus } = store.state.getState();
-    if (loadStatus === 'loading' || loadStatus === 'failed')
-      return { ok: false, reason: 'unreadData' } as const;
+    if (selectHasUnreadData(store.state.getState())) return { ok: false, reason: 'unreadData' } as const;
 
+    const { dataset } = store.state.getState();
     const now = store.services.clock.getNow();
     const createdAt = now.toISOString();
     const header = createHeader(store.services.random);

@@ -4,7 +4,7 @@ import { createImportChange, type ImportedClient } from '@/lib/domain/client-imp
 import { toLocalDate } from '@/lib/domain/dates';
 import { yieldToRenderer } from '@/lib/services/yield-to-renderer';
 
-import { selectIsPremium } from './app-state';
+import { selectHasUnreadData, selectIsPremium } from './app-state';
 import type { AppStore, CommitResult } from './app-store';
 import { runTransfer, shareFile, type TransferFailure } from './file-actions';
 
@@ -15,8 +15,7 @@ export function exportCsv(
 ): Promise<{ ok: true } | TransferFailure<'unreadData' | 'premiumRequired'>> {
   return runTransfer(store, async () => {
     const state = store.state.getState();
-    if (state.loadStatus === 'loading' || state.loadStatus === 'failed')
-      return { ok: false, reason: 'unreadData' } as const;
+    if (selectHasUnreadData(state)) return { ok: false, reason: 'unreadData' } as const;
     if (!selectIsPremium(state)) return { ok: false, reason: 'premiumRequired' } as const;
 
     await yieldToRenderer();

@@ -5,7 +5,7 @@ import { listReminders } from '@/lib/domain/reminders';
 import { formatNotification } from '@/lib/format/reminder-text';
 import type { NotificationItem } from '@/lib/services/notifier';
 
-import type { AppState } from './app-state';
+import { type AppState, selectHasUnreadData } from './app-state';
 import type { AppStore } from './app-store';
 import { getFormatter } from './formatter';
 import { createPendingNotifications } from './pending-notifications';
@@ -59,7 +59,7 @@ export function startReminderScheduler(store: AppStore): () => void {
       store.state.setState({ notificationPermission });
       return;
     }
-    if (state.loadStatus === 'loading' || state.loadStatus === 'failed') return;
+    if (selectHasUnreadData(state)) return;
 
     const now = clock.getNow();
     await pendingNotifications.submit(listNotificationItems(state, now));
