@@ -27,7 +27,7 @@ export function CurrentPasscodeEntry({
   const lockoutSeconds = useLockoutSeconds();
   const [lastResult, setLastResult] = useState<PasscodeResult>();
 
-  async function submit(passcode: string): Promise<boolean> {
+  async function submitPasscode(passcode: string): Promise<boolean> {
     const result = await verify(passcode);
     setLastResult(result);
     return result === 'correct';
@@ -55,7 +55,7 @@ export function CurrentPasscodeEntry({
       {...getMessages()}
       digitCount={digitCount}
       isDisabled={lockoutSeconds > 0}
-      onSubmit={submit}
+      onSubmit={submitPasscode}
     />
   );
 }

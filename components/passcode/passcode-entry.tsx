@@ -51,7 +51,7 @@ export function PasscodeEntry({
   }
   useAnnouncement(error ?? title);
 
-  async function submit(passcode: string): Promise<void> {
+  async function submitPasscode(passcode: string): Promise<void> {
     setIsSubmitting(true);
     const isAccepted = await onSubmit(passcode);
     setIsSubmitting(false);
@@ -65,7 +65,7 @@ export function PasscodeEntry({
     if (isSubmitting || nextDigits.length > MAX_PASSCODE_LENGTH) return;
     haptics.play('selection');
     setDigits(nextDigits);
-    if (nextDigits.length === digitCount) void submit(nextDigits);
+    if (nextDigits.length === digitCount) void submitPasscode(nextDigits);
   }
 
   return (
@@ -102,7 +102,7 @@ export function PasscodeEntry({
           <Button
             label={t('passcode.continue')}
             isDisabled={!isValidPasscode(digits)}
-            onPress={() => submit(digits)}
+            onPress={() => submitPasscode(digits)}
           />
         ) : (
           footer

@@ -11,12 +11,12 @@ import { type ProgressListener, reportProgress, TIME_SLICE_MS } from './progress
 /** `description` names the first violation. It contains ids and field names, but no text of the user's. */
 type SnapshotValidation = { ok: true; snapshot: Snapshot } | { ok: false; description: string };
 
-const outlineSchema = z.object({
+const topLevelSchema = z.object({
   ...mapCollections(() => z.custom<unknown[]>(Array.isArray)),
   settings: settingsSchema,
 });
 
-function describeBrokenLink(lists: Record<CollectionName, ReferringRecord[]>): string | undefined {
+function describeIntegrityViolation(lists: Record<CollectionName, ReferringRecord[]>): string | undefined {
   const ids = mapCollections((name) => new Set(lists[name].map((record) => record.id)));
   const nameWithDuplicate = COLLECTION_NAMES.find((name) => ids[name].size < lists[name].length);
   if (nameWithDuplicate) return `${nameWithDuplicate} contains a duplicate id`;
@@ -33,15 +33,15 @@ export async function validateSnapshot(
   candidate: unknown,
   onProgress: ProgressListener,
 ): Promise<SnapshotValidation> {
-  const outline = outlineSchema.safeParse(candidate);
-  if (!outline.success) return { ok: false, description: z.prettifyError(outline.error) };
+  const topLevel = topLevelSchema.safeParse(candidate);
+  if (!topLevel.success) return { ok: false, description: z.prettifyError(topLevel.error) };
 
-  const totalCount = COLLECTION_NAMES.reduce((count, name) => count + outline.data[name].length, 0);
+  const totalCount = COLLECTION_NAMES.reduce((count, name) => count + topLevel.data[name].length, 0);
   const lists = mapCollections((): Identified[] => []);
   let validCount = 0;
   let sliceStart = performance.now();
   for (const name of COLLECTION_NAMES) {
-    for (const record of outline.data[name]) {
+    for (const record of topLevel.data[name]) {
       const result = RECORD_SCHEMAS[name].safeParse(record);
       if (!result.success) {
         return { ok: false, description: `${name}[${lists[name].length}]: ${z.prettifyError(result.error)}` };
@@ -54,7 +54,7 @@ export async function validateSnapshot(
     }
   }
 
-  const description = describeBrokenLink(lists);
+  const description = describeIntegrityViolation(lists);
   if (description) return { ok: false, description };
-  return { ok: true, snapshot: { ...(lists as RecordLists), settings: outline.data.settings } };
+  return { ok: true, snapshot: { ...(lists as RecordLists), settings: topLevel.data.settings } };
 }

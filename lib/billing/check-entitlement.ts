@@ -12,7 +12,7 @@ export interface BillingDependencies extends Pick<Services, 'secureStorage' | 'e
   api: PurchaseApi;
 }
 
-interface Evidence {
+interface KnownPurchases {
   purchases: StorePurchase[];
   listedReceipts: Receipt[];
   storedReceipt: Receipt | undefined;
@@ -20,16 +20,16 @@ interface Evidence {
   isComplete: boolean;
 }
 
-interface Verdict {
-  /** The first receipt that the server confirmed or, failing that, the first that it did not rule on. */
+interface VerificationResult {
+  /** The first receipt that the server confirmed or, failing that, the first that got no response. */
   receipt?: Receipt;
   entitlement?: Entitlement;
 }
 
-async function collectEvidence(
+async function listKnownPurchases(
   { storeClient, secureStorage, errorLog }: BillingDependencies,
   newPurchases: StorePurchase[],
-): Promise<Evidence> {
+): Promise<KnownPurchases> {
   let isComplete = true;
   function recordFailure(error: unknown): undefined {
     errorLog.record(error);
@@ -44,26 +44,26 @@ async function collectEvidence(
 async function verifyReceipts(
   { api, storeName, errorLog }: BillingDependencies,
   receipts: Receipt[],
-): Promise<Verdict> {
+): Promise<VerificationResult> {
   let unansweredReceipt: Receipt | undefined;
-  let denial: Entitlement | undefined;
+  let endedEntitlement: Entitlement | undefined;
   for (const receipt of receipts) {
     try {
       const entitlement = await api.verifyPurchase(toProof(storeName, receipt));
       if (entitlement?.premium) return { receipt, entitlement };
-      denial = entitlement ?? denial;
+      endedEntitlement = entitlement ?? endedEntitlement;
     } catch (error) {
       errorLog.record(error);
       unansweredReceipt ??= receipt;
     }
   }
-  return unansweredReceipt ? { receipt: unansweredReceipt } : { entitlement: denial };
+  return unansweredReceipt ? { receipt: unansweredReceipt } : { entitlement: endedEntitlement };
 }
 
 /** Neither failure loses the purchase: the store lists it again, and the next check repeats both steps. */
-async function keepReceipt(
+async function storeAndAcknowledge(
   { storeClient, secureStorage, errorLog }: BillingDependencies,
-  { purchases, storedReceipt }: Evidence,
+  { purchases, storedReceipt }: KnownPurchases,
   receipt: Receipt,
 ): Promise<void> {
   if (receipt.token !== storedReceipt?.token)
@@ -80,15 +80,15 @@ export async function checkEntitlement(
   dependencies: BillingDependencies,
   newPurchases: StorePurchase[],
 ): Promise<EntitlementCheck> {
-  const evidence = await collectEvidence(dependencies, newPurchases);
-  const { listedReceipts, storedReceipt } = evidence;
+  const knownPurchases = await listKnownPurchases(dependencies, newPurchases);
+  const { listedReceipts, storedReceipt } = knownPurchases;
   const isStoredListed = listedReceipts.some(({ productType }) => productType === storedReceipt?.productType);
   const receipts = storedReceipt && !isStoredListed ? [...listedReceipts, storedReceipt] : listedReceipts;
-  if (receipts.length === 0) return { status: evidence.isComplete ? 'noPurchase' : 'unanswered' };
+  if (receipts.length === 0) return { status: knownPurchases.isComplete ? 'noPurchase' : 'unanswered' };
 
   const { receipt, entitlement } = await verifyReceipts(dependencies, receipts);
-  if (receipt) await keepReceipt(dependencies, evidence, receipt);
-  // An ended purchase is forgotten, so that the app stops contacting the server about it.
+  if (receipt) await storeAndAcknowledge(dependencies, knownPurchases, receipt);
+  // An ended purchase is removed, so that the app stops contacting the server about it.
   else await dependencies.secureStorage.remove('purchaseProof').catch(dependencies.errorLog.record);
 
   if (entitlement) return { status: 'answered', entitlement };

@@ -75,7 +75,7 @@ export function readClientTable(
     return { ok: false, error: { code: 'tooManyRows' } };
   }
 
-  // A broken quote swallows the rows after it, so no part of the file can be trusted.
+  // An unclosed quote makes every later row part of one cell, so the whole file is refused.
   const brokenRow = [header, ...rows].find((row) => row.hasQuoteError);
   if (brokenRow) return { ok: false, error: { code: 'unclosedQuote', rowNumber: brokenRow.rowNumber } };
 

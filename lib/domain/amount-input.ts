@@ -7,9 +7,9 @@ function transformAmountText(
   decimalSeparator: DecimalSeparator,
   context: z.RefinementCtx,
 ): string {
-  const reading = readAmount(text, decimalSeparator);
-  if (reading.ok) return reading.amount;
-  context.addIssue({ code: 'custom', message: `amount.${reading.error}` });
+  const result = readAmount(text, decimalSeparator);
+  if (result.ok) return result.amount;
+  context.addIssue({ code: 'custom', message: `amount.${result.error}` });
   return z.NEVER;
 }
 

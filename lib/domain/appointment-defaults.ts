@@ -49,7 +49,7 @@ function getRecencyKey({ status, createdAt, updatedAt, startAt }: Appointment): 
   return status === 'planned' ? `${updatedAt}/1/${startAt}` : `${createdAt}/0/${startAt}`;
 }
 
-function keepLatestOfEachType(appointments: readonly Appointment[]): Appointment[] {
+function selectLatestOfEachType(appointments: readonly Appointment[]): Appointment[] {
   const latestByType = new Map<AppointmentType, Appointment>();
   for (const appointment of appointments) {
     const latest = latestByType.get(appointment.type);
@@ -59,11 +59,11 @@ function keepLatestOfEachType(appointments: readonly Appointment[]): Appointment
   return [...latestByType.values()];
 }
 
-const keepLatestInShard = memoizeByIdentity((shard: Shard<Appointment>) => keepLatestOfEachType(shard));
+const selectLatestInShard = memoizeByIdentity((shard: Shard<Appointment>) => selectLatestOfEachType(shard));
 
 /** Lists the last saved appointment of each type, most recent first. */
 const listLatestAppointments = memoizeByIdentity((appointments: Collection<Appointment>) =>
-  keepLatestOfEachType(appointments.flatMap(keepLatestInShard)).sort((first, second) =>
+  selectLatestOfEachType(appointments.flatMap(selectLatestInShard)).sort((first, second) =>
     getRecencyKey(first) < getRecencyKey(second) ? 1 : -1,
   ),
 );

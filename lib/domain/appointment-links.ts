@@ -6,20 +6,20 @@ import { listByReference } from './references';
 import { findCompletionRecords } from './visit-completion';
 
 /** Returns `next` for a value that equalled `previous`. A value that the user set separately stays. */
-function followValue<Value>(value: Value, previous: Value, next: Value): Value {
+function propagateValue<Value>(value: Value, previous: Value, next: Value): Value {
   return value === previous ? next : value;
 }
 
 /** Carries a corrected date, client or venue over to the visit, memo and earnings recorded for an appointment. */
 export function createLinkUpdates(dataset: Dataset, before: Appointment, after: Appointment): Change {
-  const followVenue = (venueId?: string): string | undefined =>
-    followValue(venueId, before.venueId, after.venueId);
+  const propagateVenueId = (venueId?: string): string | undefined =>
+    propagateValue(venueId, before.venueId, after.venueId);
   const visitUpdates = listByReference(dataset.visits, 'appointmentId', before.id).map((visit) =>
     putRecord('visits', {
       ...visit,
-      at: followValue(visit.at, before.startAt, after.startAt),
+      at: propagateValue(visit.at, before.startAt, after.startAt),
       clientId: after.clientId ?? visit.clientId,
-      venueId: followVenue(visit.venueId),
+      venueId: propagateVenueId(visit.venueId),
     }),
   );
   const memoUpdates = listByReference(dataset.memos, 'appointmentId', before.id).map((memo) =>
@@ -28,9 +28,9 @@ export function createLinkUpdates(dataset: Dataset, before: Appointment, after: 
   const entryUpdates = listByReference(dataset.earnings, 'appointmentId', before.id).map((entry) =>
     putRecord('earnings', {
       ...entry,
-      date: followValue(entry.date, getEarningDate(dataset, before), getEarningDate(dataset, after)),
-      clientId: followValue(entry.clientId, before.clientId, after.clientId),
-      venueId: followVenue(entry.venueId),
+      date: propagateValue(entry.date, getEarningDate(dataset, before), getEarningDate(dataset, after)),
+      clientId: propagateValue(entry.clientId, before.clientId, after.clientId),
+      venueId: propagateVenueId(entry.venueId),
     }),
   );
   return [...visitUpdates, ...memoUpdates, ...entryUpdates];
@@ -46,7 +46,7 @@ export function createSpentUpdates(dataset: Dataset, before: EarningEntry, after
   return listByReference(dataset.visits, 'appointmentId', before.appointmentId).map((visit) =>
     putRecord('visits', {
       ...visit,
-      spent: followValue(visit.spent, getSalesAmount(before), getSalesAmount(after)),
+      spent: propagateValue(visit.spent, getSalesAmount(before), getSalesAmount(after)),
     }),
   );
 }

@@ -21,7 +21,7 @@ export interface AppointmentReminder {
 }
 
 /** Series never end, so they are expanded over a range that grows only while it holds too few reminders. */
-const HORIZON_DAY_COUNTS = [14, 45, 135, 430, 1300, 3660];
+const RANGE_DAY_COUNTS = [14, 45, 135, 430, 1300, 3660];
 const SERIES_SORT_KEY = '9999';
 
 function getSortKey({ repeatRuleId, startAt }: Appointment): string {
@@ -69,7 +69,7 @@ export function listAppointmentReminders(
   const candidates = listCandidates(dataset, today);
   let reminders: AppointmentReminder[] = [];
   let endDate = today;
-  for (const dayCount of HORIZON_DAY_COUNTS) {
+  for (const dayCount of RANGE_DAY_COUNTS) {
     endDate = addDays(today, dayCount);
     // A reminder on `endDate` can belong to an occurrence on the day after it.
     const range = { startDate: today, endDate: addDays(endDate, 1) };

@@ -22,13 +22,13 @@ const listOwnDrinks = memoizeByIdentity((client: Client): Drink[] =>
 );
 
 const listDrinksByPopularity = memoizeByIdentity((clients: Collection<Client>): Drink[] => {
-  const tallies = new Map<string, Drink & { clientCount: number }>();
+  const countedDrinks = new Map<string, Drink & { clientCount: number }>();
   for (const drink of clients.flat().flatMap(listOwnDrinks)) {
-    const tally = tallies.get(drink.searchText);
-    if (tally) tally.clientCount++;
-    else tallies.set(drink.searchText, { ...drink, clientCount: 1 });
+    const countedDrink = countedDrinks.get(drink.searchText);
+    if (countedDrink) countedDrink.clientCount++;
+    else countedDrinks.set(drink.searchText, { ...drink, clientCount: 1 });
   }
-  return [...tallies.values()].sort(
+  return [...countedDrinks.values()].sort(
     (first, second) =>
       second.clientCount - first.clientCount || (first.searchText < second.searchText ? -1 : 1),
   );

@@ -9,7 +9,7 @@ export type EntitlementCheck =
   | { status: 'answered'; entitlement: Entitlement }
   /** Nothing proves a purchase: there is no proof, or the server rejected it. */
   | { status: 'noPurchase' }
-  /** The state is unknown. `listedType` is a purchase that the store lists and the server did not rule on. */
+  /** The state is unknown. `listedType` is a purchase that the store lists and the server did not verify. */
   | { status: 'unanswered'; listedType?: ProductType };
 
 function grantProvisionally(

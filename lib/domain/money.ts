@@ -3,7 +3,7 @@
 export type DecimalSeparator = '.' | ',';
 
 type AmountError = 'required' | 'negative' | 'tooPrecise' | 'tooLarge' | 'unreadable';
-type AmountReading = { ok: true; amount: string } | { ok: false; error: AmountError };
+type AmountParseResult = { ok: true; amount: string } | { ok: false; error: AmountError };
 
 const MAX_INPUT_LENGTH = 40;
 const MAX_INTEGER_DIGIT_COUNT = 9;
@@ -40,7 +40,7 @@ function splitDigits(
  * Reads typed text without rounding or guessing. The other decimal separator applies only when `text` is not a
  * number under `decimalSeparator`: with `.`, `23,50` is 23.50, `1,250` is 1250 and `1.250` is too precise.
  */
-export function readAmount(text: string, decimalSeparator: DecimalSeparator): AmountReading {
+export function readAmount(text: string, decimalSeparator: DecimalSeparator): AmountParseResult {
   const trimmedText = text.trim();
   if (trimmedText === '') return { ok: false, error: 'required' };
   if (trimmedText.length > MAX_INPUT_LENGTH) return { ok: false, error: 'unreadable' };
@@ -63,8 +63,8 @@ export function readAmount(text: string, decimalSeparator: DecimalSeparator): Am
 
 /** Returns the stored form of typed text, or null when `readAmount` refuses it. */
 export function parseAmount(text: string, decimalSeparator: DecimalSeparator): string | null {
-  const reading = readAmount(text, decimalSeparator);
-  return reading.ok ? reading.amount : null;
+  const result = readAmount(text, decimalSeparator);
+  return result.ok ? result.amount : null;
 }
 
 /** `amount` is a stored amount, which always has two fraction digits. */

@@ -20,7 +20,10 @@ function buildShift(startAt: string, endAt: string, overrides: Partial<Appointme
   return buildAppointment({ id: startAt, startAt, endAt, venueId, ...overrides });
 }
 
-function calculate(overrides: DatasetOverrides, query: Partial<PayStatementQuery> = {}): PayStatement {
+function calculateStatement(
+  overrides: DatasetOverrides,
+  query: Partial<PayStatementQuery> = {},
+): PayStatement {
   return calculatePayStatement(buildDataset(overrides), {
     venue: VENUE,
     range: getMonthRange('2027-02'),
@@ -40,16 +43,16 @@ const BARTENDER_NIGHT = {
 };
 
 it("leaves the venue's sales out of take-home pay", () => {
-  expect(calculate(BARTENDER_NIGHT)).toMatchObject({ takeHome: 46_000, takeHomePerHour: 5_750 });
+  expect(calculateStatement(BARTENDER_NIGHT)).toMatchObject({ takeHome: 46_000, takeHomePerHour: 5_750 });
 });
 
 it("adds sales that are the worker's own income", () => {
   const venue = { ...VENUE, salesAreOwnIncome: true };
-  expect(calculate(BARTENDER_NIGHT, { venue }).takeHome).toBe(286_000);
+  expect(calculateStatement(BARTENDER_NIGHT, { venue }).takeHome).toBe(286_000);
 });
 
 it("ignores another venue's records", () => {
-  expect(calculate(BARTENDER_NIGHT, { venue: { ...VENUE, id: 'venue-2' } })).toMatchObject({
+  expect(calculateStatement(BARTENDER_NIGHT, { venue: { ...VENUE, id: 'venue-2' } })).toMatchObject({
     workedMinuteCount: 0,
     takeHome: 0,
     takeHomePerHour: undefined,
@@ -61,8 +64,8 @@ it('puts an overnight shift on the closing day wholly in the period that closes'
   const range = getPayPeriodRange({ kind: 'monthly', closingDay: 15 }, '2027-02-15');
   const nextRange = getPayPeriodRange({ kind: 'monthly', closingDay: 15 }, '2027-02-16');
   expect(range).toEqual({ startDate: '2027-01-16', endDate: '2027-02-15' });
-  expect(calculate({ appointments }, { range }).workedMinuteCount).toBe(360);
-  expect(calculate({ appointments }, { range: nextRange }).workedMinuteCount).toBe(0);
+  expect(calculateStatement({ appointments }, { range }).workedMinuteCount).toBe(360);
+  expect(calculateStatement({ appointments }, { range: nextRange }).workedMinuteCount).toBe(0);
 });
 
 it('pays each shift at the rate of its start date', () => {
@@ -71,7 +74,7 @@ it('pays each shift at the rate of its start date', () => {
     { effectiveDate: '2027-02-08', amount: '10.00' },
   ];
   const appointments = [buildShift('2027-02-01T20:00', '2027-02-02T02:00', { repeatRuleId: 'rule-1' })];
-  const statement = calculate(
+  const statement = calculateStatement(
     { appointments, repeatRules: [buildRepeatRule()] },
     { venue: { ...VENUE, hourlyRates } },
   );
@@ -89,12 +92,14 @@ it('counts only shifts that have ended and were not cancelled', () => {
     buildShift('2027-02-03T20:00', '2027-02-03T23:00', { type: 'dohan', clientId: 'client-1' }),
     buildShift('2027-02-04T20:00', '2027-02-05T02:00'),
   ];
-  expect(calculate({ appointments }, { now: toInstant('2027-02-05T01:59') }).workedMinuteCount).toBe(60);
+  expect(calculateStatement({ appointments }, { now: toInstant('2027-02-05T01:59') }).workedMinuteCount).toBe(
+    60,
+  );
 });
 
 it('pays the extra hour when daylight saving ends', () => {
   const appointments = [buildShift('2027-11-06T20:00', '2027-11-07T04:00')];
-  expect(calculate({ appointments }, { range: getMonthRange('2027-11') }).takeHome).toBe(9_000);
+  expect(calculateStatement({ appointments }, { range: getMonthRange('2027-11') }).takeHome).toBe(9_000);
 });
 
 it.each([
@@ -102,16 +107,16 @@ it.each([
   [100, 300],
 ])('rounds wages to a unit of %i hundredths', (roundingUnit, expected) => {
   const appointments = [buildShift('2027-02-01T20:00', '2027-02-01T20:20')];
-  expect(calculate({ appointments }, { roundingUnit }).takeHome).toBe(expected);
+  expect(calculateStatement({ appointments }, { roundingUnit }).takeHome).toBe(expected);
 });
 
 it('subtracts no wages for a shift in the hour that daylight saving skips', () => {
   const appointments = [buildShift('2027-03-14T02:30', '2027-03-14T03:00')];
-  expect(calculate({ appointments }, { range: getMonthRange('2027-03') }).takeHome).toBe(0);
+  expect(calculateStatement({ appointments }, { range: getMonthRange('2027-03') }).takeHome).toBe(0);
 });
 
 it('is negative when deductions exceed pay', () => {
-  expect(calculate({ deductions: [buildDeduction({ venueId })] }).takeHome).toBe(-7_000);
+  expect(calculateStatement({ deductions: [buildDeduction({ venueId })] }).takeHome).toBe(-7_000);
 });
 
 it('counts pending and paid commissions, and lists the pending ones', () => {
@@ -120,7 +125,10 @@ it('counts pending and paid commissions, and lists the pending ones', () => {
     buildEarningEntry({ ...commission, id: 'pending', payoutStatus: 'pending' }),
     buildEarningEntry({ ...commission, id: 'paid', payoutStatus: 'paid' }),
   ];
-  expect(calculate({ earnings })).toMatchObject({ takeHome: 8_000, pendingCommissions: [{ id: 'pending' }] });
+  expect(calculateStatement({ earnings })).toMatchObject({
+    takeHome: 8_000,
+    pendingCommissions: [{ id: 'pending' }],
+  });
 });
 
 it("gives a freelancer her own sales over her client appointments' hours", () => {
@@ -133,7 +141,7 @@ it("gives a freelancer her own sales over her client appointments' hours", () =>
     earnings: [buildEarningEntry({ amount: '250.00' })],
     deductions: [buildDeduction({ kind: 'supplies', amount: '30.00' })],
   };
-  expect(calculate(records, { venue: undefined })).toMatchObject({
+  expect(calculateStatement(records, { venue: undefined })).toMatchObject({
     takeHome: 22_000,
     takeHomePerHour: 11_000,
   });

@@ -7,12 +7,12 @@ import type { CollectionName, RecordOf } from './records';
 type Fields = Record<string, unknown>;
 
 /** Fields that the app maintains itself: a later value in one of them is not an edit by the user. */
-const BOOKKEEPING_FIELDS = ['nextNoContactReminderAt'];
+const APP_MANAGED_FIELDS = ['nextNoContactReminderAt'];
 
 function listEditedFields(first: Fields, second: Fields): string[] {
   return Object.keys({ ...first, ...second }).filter(
     (field) =>
-      !BOOKKEEPING_FIELDS.includes(field) && JSON.stringify(first[field]) !== JSON.stringify(second[field]),
+      !APP_MANAGED_FIELDS.includes(field) && JSON.stringify(first[field]) !== JSON.stringify(second[field]),
   );
 }
 

@@ -35,7 +35,7 @@ interface DateFormatterOptions {
   currentYear: number;
 }
 
-const SOME_SUNDAY = '2023-01-01';
+const REFERENCE_SUNDAY = '2023-01-01';
 
 /** Intl calls cross into native code on Hermes, so the format is created at first use and results are cached. */
 function createCachedFormat(
@@ -91,7 +91,7 @@ export function createDateFormatter({
     }),
     formatMonth: (month) => formatMonth(`${month}-01`),
     formatShortMonth: (month) => formatShortMonth(`${month}-01`),
-    formatWeekday: (weekday, width) => weekdayFormats[width](addDays(SOME_SUNDAY, weekday)),
+    formatWeekday: (weekday, width) => weekdayFormats[width](addDays(REFERENCE_SUNDAY, weekday)),
     formatTime: (time) =>
       uses24HourClock ? time : format12HourTime(Number(time.slice(0, 2)), time.slice(2)),
     formatHour: (hour) => (uses24HourClock ? String(hour) : format12HourTime(hour, '')),

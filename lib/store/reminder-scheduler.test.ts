@@ -30,7 +30,7 @@ async function startScheduler(services: FakeServices): Promise<{ store: AppStore
   return { store, stop };
 }
 
-async function launch(
+async function launchScheduler(
   overrides: DatasetOverrides,
   nowAt?: string,
 ): Promise<{ store: AppStore; stop: () => void; services: FakeServices }> {
@@ -57,7 +57,7 @@ afterEach(() => jest.useRealTimers());
 
 describe('refill', () => {
   it('finishes a save before it schedules the reminder', async () => {
-    const { store, services } = await launch({});
+    const { store, services } = await launchScheduler({});
     await store.commit(() => [putRecord('appointments', TONIGHT)]);
     expect(listPendingTimes(services)).toEqual([]);
     await jest.runAllTimersAsync();
@@ -65,33 +65,33 @@ describe('refill', () => {
   });
 
   it('submits only what changed', async () => {
-    const { store, services } = await launch({ appointments: [TONIGHT, TOMORROW] });
+    const { store, services } = await launchScheduler({ appointments: [TONIGHT, TOMORROW] });
     await commitAndRefill(store, [putRecord('appointments', { ...TONIGHT, reminderMinutes: 60 })]);
     expect(listPendingTimes(services)).toEqual(['2027-02-05T19:00', '2027-02-06T19:45']);
     expect(services.notifier.scheduleCallCount).toBe(3);
   });
 
   it('cancels the reminder of a deleted appointment', async () => {
-    const { store, services } = await launch({ appointments: [TONIGHT] });
+    const { store, services } = await launchScheduler({ appointments: [TONIGHT] });
     await commitAndRefill(store, [removeRecord('appointments', 'tonight')]);
     expect(listPendingTimes(services)).toEqual([]);
   });
 
   it('does not run for a change that no reminder depends on', async () => {
-    const { store } = await launch({ appointments: [TONIGHT] });
+    const { store } = await launchScheduler({ appointments: [TONIGHT] });
     await store.commit(() => [putRecord('earnings', buildEarningEntry())]);
     expect(jest.getTimerCount()).toBe(0);
   });
 
   it('leaves a notification that is due for the operating system to deliver', async () => {
-    const { services } = await launch({ appointments: [TONIGHT] });
+    const { services } = await launchScheduler({ appointments: [TONIGHT] });
     services.clock.setNow(toInstant('2027-02-05T19:45'));
     await returnToForeground(services);
     expect(listPendingTimes(services)).toEqual(['2027-02-05T19:45']);
   });
 
   it('submits everything again at a cold start', async () => {
-    const { services, stop } = await launch({ appointments: [TONIGHT] });
+    const { services, stop } = await launchScheduler({ appointments: [TONIGHT] });
     stop();
     services.notifier.pending.clear();
     await startScheduler(services);
@@ -133,7 +133,7 @@ describe('failures', () => {
   });
 
   it('leaves notifications alone after a failed read', async () => {
-    const { services, stop } = await launch({ appointments: [TONIGHT] });
+    const { services, stop } = await launchScheduler({ appointments: [TONIGHT] });
     stop();
     services.keyValueStorage.faults.failsReads = true;
     await startScheduler(services);
@@ -161,7 +161,7 @@ describe('failures', () => {
 
 describe('no-contact reminders', () => {
   it('sends one, then waits the threshold again without changing the last contact', async () => {
-    const { store, services } = await launch({ clients: [CLIENT] }, '2027-02-03T09:30');
+    const { store, services } = await launchScheduler({ clients: [CLIENT] }, '2027-02-03T09:30');
     services.notifier.fire('noContact/2027-02-03/client-1');
     services.clock.setNow(toInstant('2027-02-04T09:00'));
     await returnToForeground(services);
@@ -173,14 +173,14 @@ describe('no-contact reminders', () => {
   });
 
   it('restarts the threshold when contact is logged', async () => {
-    const { store, services } = await launch({ clients: [CLIENT] }, '2027-01-30T21:00');
+    const { store, services } = await launchScheduler({ clients: [CLIENT] }, '2027-01-30T21:00');
     expect(listPendingTimes(services)).toEqual(['2027-02-03T10:00']);
     await commitAndRefill(store, [putRecord('clients', markContacted(CLIENT, services.clock.getNow()))]);
     expect(listPendingTimes(services)).toEqual(['2027-03-02T10:00']);
   });
 
   it('recalculates when the threshold changes', async () => {
-    const { store, services } = await launch({ clients: [CLIENT] }, '2027-01-05T09:00');
+    const { store, services } = await launchScheduler({ clients: [CLIENT] }, '2027-01-05T09:00');
     await setNoContactDays(store, 14);
     await jest.runAllTimersAsync();
     expect(listPendingTimes(services)).toEqual(['2027-01-18T10:00']);
@@ -192,7 +192,7 @@ describe('merged client reminders', () => {
     ['generic', 'You have an upcoming item.'],
     ['detailed', '4 client reminders are waiting.'],
   ] as const)('in %s style read "%s"', async (notificationStyle, body) => {
-    const { services } = await launch({ clients: buildClients(4), settings: { notificationStyle } });
+    const { services } = await launchScheduler({ clients: buildClients(4), settings: { notificationStyle } });
     expect([...services.notifier.pending.values()]).toMatchObject([{ body }]);
   });
 });
@@ -210,14 +210,14 @@ describe('delivered notifications', () => {
     ['a client import', buildClients(3).map((client) => putRecord('clients', client)), 0],
     ['an appointment edit', [putRecord('appointments', TOMORROW)], 1],
   ])('are dismissed or kept after %s', async (_description, change, expectedCount) => {
-    const { store, services } = await launch(records);
+    const { store, services } = await launchScheduler(records);
     services.notifier.fire(TONIGHT_ID);
     await commitAndRefill(store, change);
     expect(services.notifier.delivered).toHaveLength(expectedCount);
   });
 
   it('are dismissed by discreet mode even when its write fails', async () => {
-    const { store, services } = await launch(records);
+    const { store, services } = await launchScheduler(records);
     services.notifier.fire(TONIGHT_ID);
     services.keyValueStorage.faults.failsWrites = true;
     await setDiscreet(store, true);

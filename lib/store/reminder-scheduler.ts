@@ -51,7 +51,7 @@ export function startReminderScheduler(store: AppStore): () => void {
   const enqueue = createTaskQueue();
   let refillTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function refill(): Promise<void> {
+  async function refillNotifications(): Promise<void> {
     const notificationPermission = await notifier.getPermissionStatus();
     const state = store.state.getState();
     if (notificationPermission !== state.notificationPermission) {
@@ -71,7 +71,7 @@ export function startReminderScheduler(store: AppStore): () => void {
   /** The timer lets the save that caused the refill finish first, and merges the changes of one event. */
   function requestRefill(): void {
     clearTimeout(refillTimer);
-    refillTimer = setTimeout(() => enqueue(refill).catch(errorLog.record), 0);
+    refillTimer = setTimeout(() => enqueue(refillNotifications).catch(errorLog.record), 0);
   }
 
   const unsubscribeFromState = store.state.subscribe((current, previous) => {
