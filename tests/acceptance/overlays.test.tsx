@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SAMPLE_PASSCODE } from '@/dev/development-values';
 
@@ -22,18 +22,23 @@ describe('a sheet', () => {
     expect(screen.getByDisplayValue('Bring the blue dress')).toBeVisible();
   });
 
-  it('takes the focus of the screen reader', async () => {
+  it('takes the focus of the screen reader, but not before it is mounted natively', async () => {
     const { screenReader } = await renderApp();
-    await pressControl('Add appointment');
-    expect(screenReader.focusedViews.at(-1)).toMatchObject({ props: { children: 'New appointment' } });
+    fireEvent.press(screen.getByLabelText('Add appointment'));
+    expect(screenReader.focusedViews).toHaveLength(0);
+    await waitFor(() =>
+      expect(screenReader.focusedViews.at(-1)).toMatchObject({ props: { children: 'New appointment' } }),
+    );
   });
 
   it('returns the focus to the control that opened it', async () => {
     const { screenReader } = await renderApp();
     await pressControls('Add appointment', 'Close');
-    expect(screenReader.focusedViews.at(-1)).toMatchObject({
-      props: { accessibilityLabel: 'Add appointment' },
-    });
+    await waitFor(() =>
+      expect(screenReader.focusedViews.at(-1)).toMatchObject({
+        props: { accessibilityLabel: 'Add appointment' },
+      }),
+    );
   });
 });
 
