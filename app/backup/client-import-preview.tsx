@@ -44,7 +44,7 @@ function FreeLimitNotice({ freeSlotCount }: { freeSlotCount: number }): ReactEle
       <Button
         size="inline"
         variant="secondary"
-        label={t('csv.seePremium')}
+        label={t('common.seePremium')}
         onPress={() => overlays.openSheet('Paywall', { reason: 'clientLimit' })}
       />
     </Notice>

@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { PremiumRequiredState } from '@/components/premium-required-state';
 import { Screen } from '@/components/screen';
-import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
 import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -12,7 +11,6 @@ import { Text } from '@/components/ui/text';
 import { CSV_TABLE_NAMES, type CsvTableName } from '@/constants/csv';
 import type { ColorName } from '@/constants/theme';
 import { useAppState, useAppStore, useFormatter, useIsPremium } from '@/hooks/use-app-store';
-import { useOverlays } from '@/hooks/use-overlays';
 import { useTheme } from '@/hooks/use-theme';
 import { countRecords } from '@/lib/domain/collection';
 import { exportCsv } from '@/lib/store/csv-actions';
@@ -31,7 +29,6 @@ export function CsvExportScreen(): ReactElement {
   const { t } = useFormatter();
   const { colors } = useTheme();
   const store = useAppStore();
-  const overlays = useOverlays();
   const isPremium = useIsPremium();
   const reportFailure = useExportFailureReport();
   const dataset = useAppState((state) => state.dataset);
@@ -49,17 +46,11 @@ export function CsvExportScreen(): ReactElement {
   if (!isPremium) {
     return (
       <Screen title={t('csv.export.title')}>
-        <EmptyState
-          icon="crown"
-          iconColor="warning"
+        <PremiumRequiredState
           title={t('csv.export.lockedTitle')}
           message={t('csv.export.locked')}
-        >
-          <Button
-            label={t('csv.seePremium')}
-            onPress={() => overlays.openSheet('Paywall', { reason: 'csv' })}
-          />
-        </EmptyState>
+          reason="csv"
+        />
       </Screen>
     );
   }

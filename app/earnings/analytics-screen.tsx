@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { PremiumRequiredState } from '@/components/premium-required-state';
 import { Screen } from '@/components/screen';
-import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormatter, useIsPremium, useToday } from '@/hooks/use-app-store';
-import { useOverlays } from '@/hooks/use-overlays';
 import { getMonth } from '@/lib/domain/dates';
 
 import { KindCard, MonthCard, TopClientsCard, VenueCard } from './breakdown-cards';
@@ -53,26 +52,20 @@ function AnalyticsContent(): ReactElement {
   );
 }
 
-/** Shown when Premium ends while the screen is open. */
-function LockedAnalytics(): ReactElement {
-  const { t } = useFormatter();
-  const { openSheet } = useOverlays();
-  return (
-    <EmptyState
-      icon="crown"
-      iconColor="warning"
-      title={t('analytics.lockedTitle')}
-      message={t('analytics.lockedMessage')}
-    >
-      <Button label={t('analytics.unlock')} onPress={() => openSheet('Paywall', { reason: 'analytics' })} />
-    </EmptyState>
-  );
-}
-
 export function AnalyticsScreen(): ReactElement {
   const { t } = useFormatter();
   const isPremium = useIsPremium();
   return (
-    <Screen title={t('analytics.title')}>{isPremium ? <AnalyticsContent /> : <LockedAnalytics />}</Screen>
+    <Screen title={t('analytics.title')}>
+      {isPremium ? (
+        <AnalyticsContent />
+      ) : (
+        <PremiumRequiredState
+          title={t('analytics.lockedTitle')}
+          message={t('analytics.lockedMessage')}
+          reason="analytics"
+        />
+      )}
+    </Screen>
   );
 }

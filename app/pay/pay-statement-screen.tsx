@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { PremiumRequiredState } from '@/components/premium-required-state';
 import { Screen } from '@/components/screen';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useAppState, useFormatter, useIsPremium, useToday } from '@/hooks/use-app-store';
-import { useOverlays } from '@/hooks/use-overlays';
 import { useVenue } from '@/hooks/use-venues';
 import { isDateInRange } from '@/lib/domain/dates';
 import { getPayPeriod, getPayPeriodRange } from '@/lib/domain/pay-periods';
@@ -21,17 +19,13 @@ import { VenueChips } from './venue-chips';
 
 function LockedStatementScreen(): ReactElement {
   const { t } = useFormatter();
-  const { openSheet } = useOverlays();
   return (
     <Screen title={t('pay.title')}>
-      <EmptyState
-        icon="crown"
-        iconColor="warning"
+      <PremiumRequiredState
         title={t('pay.lockedTitle')}
         message={t('pay.lockedMessage')}
-      >
-        <Button label={t('pay.unlock')} onPress={() => openSheet('Paywall', { reason: 'analytics' })} />
-      </EmptyState>
+        reason="analytics"
+      />
     </Screen>
   );
 }

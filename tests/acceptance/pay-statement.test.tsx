@@ -31,7 +31,7 @@ it('offers Premium instead of a statement on the free tier', async () => {
   await renderApp(TIPPED_NIGHT);
   await pressControls('Settings', 'Pay statements, Premium');
   expect(screen.queryByText('$380')).toBeNull();
-  await pressControls('Unlock with Premium', 'Start free trial');
+  await pressControls('See Premium', 'Start free trial');
   expect(await screen.findByText('$380')).toBeOnTheScreen();
 });
 
