@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { TimeField } from '@/components/time-field';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -14,7 +15,6 @@ import { canEndAt, listNightEntries } from '@/lib/domain/visit-completion';
 
 import { DETAIL_SEPARATOR } from './appointment-text';
 import { SpanDuration } from './span-duration';
-import { TimeField } from './time-field';
 
 interface ShiftSummaryProps {
   shift: Occurrence;

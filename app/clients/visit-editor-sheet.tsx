@@ -4,18 +4,17 @@ import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { AmountField } from '@/components/amount-field';
+import { DateField } from '@/components/date-field';
 import { Sheet } from '@/components/overlays/sheet';
-import { DatePickerSheet } from '@/components/pickers/date-picker-sheet';
-import { TimePickerSheet } from '@/components/pickers/time-picker-sheet';
+import { TimeField } from '@/components/time-field';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
-import { FieldButton } from '@/components/ui/field-button';
 import { FieldError } from '@/components/ui/field-error';
 import { IconButton } from '@/components/ui/icon-button';
 import { VenueField } from '@/components/venue-field';
 import type { SheetParams } from '@/constants/routes';
 import { useAppStore, useFormatter, useToday } from '@/hooks/use-app-store';
-import { useCloseLayer, useOverlays } from '@/hooks/use-overlays';
+import { useCloseLayer } from '@/hooks/use-overlays';
 import { useResultReport } from '@/hooks/use-result-report';
 import { findRecord } from '@/lib/domain/collection';
 import { toLocalDateTime } from '@/lib/domain/dates';
@@ -27,8 +26,7 @@ const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 export function VisitEditorSheet({ clientId, visitId }: SheetParams['VisitEditor']): ReactElement {
   const store = useAppStore();
-  const { t, deviceLocale, formatDay, formatTime } = useFormatter();
-  const { openPicker } = useOverlays();
+  const { t, deviceLocale } = useFormatter();
   const close = useCloseLayer();
   const reportResult = useResultReport();
   const [{ dataset, now }] = useState(store.state.getState);
@@ -53,16 +51,6 @@ export function VisitEditorSheet({ clientId, visitId }: SheetParams['VisitEditor
       close();
   }
 
-  function pickDate(): void {
-    const setDate = (value: string): void => setValue('date', value, SET_VALUE_OPTIONS);
-    openPicker(<DatePickerSheet title={t('common.date')} date={date} onSelect={setDate} />);
-  }
-
-  function pickTime(): void {
-    const setTime = (value: string): void => setValue('time', value, SET_VALUE_OPTIONS);
-    openPicker(<TimePickerSheet title={t('clients.visits.time')} time={time} onSelect={setTime} />);
-  }
-
   return (
     <Sheet
       title={t(visit ? 'clients.visits.edit' : 'clients.visits.new')}
@@ -75,17 +63,15 @@ export function VisitEditorSheet({ clientId, visitId }: SheetParams['VisitEditor
       footer={<Button label={t('common.save')} onPress={() => handleSubmit(saveDetails)()} />}
     >
       <View className="flex-row gap-2">
-        <FieldButton
+        <DateField
           label={t('common.date')}
-          value={formatDay(date)}
-          onPress={pickDate}
-          className="flex-[3]"
+          date={date}
+          onChange={(value) => setValue('date', value, SET_VALUE_OPTIONS)}
         />
-        <FieldButton
+        <TimeField
           label={t('clients.visits.time')}
-          value={formatTime(time)}
-          onPress={pickTime}
-          className="flex-[2]"
+          time={time}
+          onChange={(value) => setValue('time', value, SET_VALUE_OPTIONS)}
         />
       </View>
       <FieldError issue={formState.errors.date?.message} />

@@ -3,16 +3,15 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 
 import { AmountField } from '@/components/amount-field';
 import { ClientField } from '@/components/client-field';
+import { DateRow } from '@/components/date-row';
 import { OvernightNotice } from '@/components/overnight-notice';
-import { DatePickerSheet } from '@/components/pickers/date-picker-sheet';
 import { ListCard } from '@/components/ui/card';
 import { ChipGroup } from '@/components/ui/chip';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { ListRow, SwitchRow } from '@/components/ui/list-row';
+import { SwitchRow } from '@/components/ui/list-row';
 import { VenueField } from '@/components/venue-field';
 import { EARNING_KINDS, type EarningKind } from '@/constants/record-kinds';
 import { useFormatter } from '@/hooks/use-app-store';
-import { useOverlays } from '@/hooks/use-overlays';
 import type { EntryFields } from '@/lib/domain/earning-form';
 import type { Occurrence } from '@/lib/domain/occurrences';
 
@@ -23,8 +22,7 @@ interface EntryFormFieldsProps {
 }
 
 export function EntryFormFields({ form, isNew, occurrence }: EntryFormFieldsProps): ReactElement {
-  const { t, formatDay } = useFormatter();
-  const { openPicker } = useOverlays();
+  const { t } = useFormatter();
   const { control } = form;
   const kind = useController({ control, name: 'kind' }).field;
   const date = useController({ control, name: 'date' }).field;
@@ -58,17 +56,7 @@ export function EntryFormFields({ form, isNew, occurrence }: EntryFormFieldsProp
             onPress={() => payoutStatus.onChange(payoutStatus.value === 'paid' ? 'pending' : 'paid')}
           />
         )}
-        <ListRow
-          variant="field"
-          icon="calendar-outline"
-          title={t('common.date')}
-          value={formatDay(date.value)}
-          onPress={() =>
-            openPicker(
-              <DatePickerSheet title={t('common.date')} date={date.value} onSelect={date.onChange} />,
-            )
-          }
-        />
+        <DateRow date={date.value} onChange={date.onChange} />
         <VenueField venueId={venueId.value ?? undefined} onChange={(id) => venueId.onChange(id ?? null)} />
         <ClientField
           clientId={clientId.value ?? undefined}

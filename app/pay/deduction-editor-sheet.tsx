@@ -3,19 +3,18 @@ import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { AmountField } from '@/components/amount-field';
+import { DateRow } from '@/components/date-row';
 import { Sheet } from '@/components/overlays/sheet';
-import { DatePickerSheet } from '@/components/pickers/date-picker-sheet';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ChipGroup } from '@/components/ui/chip';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { IconButton } from '@/components/ui/icon-button';
-import { ListRow } from '@/components/ui/list-row';
 import { VenueField } from '@/components/venue-field';
 import { DEDUCTION_KINDS } from '@/constants/record-kinds';
 import type { SheetParams } from '@/constants/routes';
 import { useAppStore, useFormatter, useToday } from '@/hooks/use-app-store';
-import { useCloseLayer, useOverlays } from '@/hooks/use-overlays';
+import { useCloseLayer } from '@/hooks/use-overlays';
 import { useResultReport } from '@/hooks/use-result-report';
 import { toAmountInput } from '@/lib/domain/amount-input';
 import { findRecord } from '@/lib/domain/collection';
@@ -30,8 +29,7 @@ export function DeductionEditorSheet({
   date,
 }: SheetParams['DeductionEditor']): ReactElement {
   const store = useAppStore();
-  const { t, deviceLocale, formatDay } = useFormatter();
-  const { openPicker } = useOverlays();
+  const { t, deviceLocale } = useFormatter();
   const close = useCloseLayer();
   const reportResult = useResultReport();
   const today = useToday();
@@ -90,21 +88,7 @@ export function DeductionEditorSheet({
       />
       <AmountField control={control} name="amount" label={t('amount.label')} autoFocus={!deduction} />
       <ListCard>
-        <ListRow
-          variant="field"
-          icon="calendar-outline"
-          title={t('common.date')}
-          value={formatDay(dateField.value)}
-          onPress={() =>
-            openPicker(
-              <DatePickerSheet
-                title={t('common.date')}
-                date={dateField.value}
-                onSelect={dateField.onChange}
-              />,
-            )
-          }
-        />
+        <DateRow date={dateField.value} onChange={dateField.onChange} />
         <VenueField
           venueId={venueField.value ?? undefined}
           onChange={(id) => venueField.onChange(id ?? null)}
