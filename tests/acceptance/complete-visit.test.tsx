@@ -114,7 +114,7 @@ describe('a shift', () => {
     };
     const services = await renderApp(records, '2027-02-06T02:40');
 
-    await pressControls('Complete Shift', 'Now');
+    await pressControls('Complete Shift from Fri 20:00, until 02:00', 'Now');
     expect(screen.getByText('$250')).toBeOnTheScreen();
     expect(screen.getByText('6 h 40 min')).toBeOnTheScreen();
     await enterText('Tip', '90');
