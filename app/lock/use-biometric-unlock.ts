@@ -22,13 +22,13 @@ export function useBiometricUnlock(): BiometricUnlock {
   const [isInvalidated, setIsInvalidated] = useState(false);
   const hasPromptedRef = useRef(false);
 
-  async function prompt(): Promise<void> {
+  async function showPrompt(): Promise<void> {
     hasPromptedRef.current = true;
     if ((await lock.unlockWithBiometrics(t('biometrics.prompt'))) === 'invalidated') setIsInvalidated(true);
   }
 
   const promptOnce = useEffectEvent(() => {
-    if (!hasPromptedRef.current) void prompt();
+    if (!hasPromptedRef.current) void showPrompt();
   });
   useEffect(() => {
     if (isEnabled && isReady) promptOnce();
@@ -42,7 +42,7 @@ export function useBiometricUnlock(): BiometricUnlock {
     keypadAction: {
       icon: BIOMETRIC_ICONS[kind],
       label: t('biometrics.unlockWith', { name }),
-      onPress: prompt,
+      onPress: showPrompt,
     },
   };
 }
