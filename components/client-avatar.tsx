@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getTint } from '@/constants/theme';
@@ -19,7 +19,10 @@ interface ClientAvatarProps {
 }
 
 /** Decorative, so its initials keep their size when the phone's text size grows. */
-export function ClientAvatar({ name, size = 'medium' }: ClientAvatarProps): ReactElement {
+export const ClientAvatar = memo(function ClientAvatar({
+  name,
+  size = 'medium',
+}: ClientAvatarProps): ReactElement {
   const { formatInitials } = useFormatter();
   const { colors } = useTheme();
   const { className, variant } = SIZES[size];
@@ -30,4 +33,4 @@ export function ClientAvatar({ name, size = 'medium' }: ClientAvatarProps): Reac
       </Text>
     </View>
   );
-}
+});

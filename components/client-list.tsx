@@ -6,6 +6,9 @@ import type { Client } from '@/lib/domain/records';
 /** By default FlashList follows its first visible row when the order changes, which hides rows above it. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
+/** In points beyond the screen. Below the default, because a keystroke renders every drawn row again. */
+const DRAW_DISTANCE = 80;
+
 interface ClientListProps extends Pick<
   FlashListProps<Client>,
   'data' | 'renderItem' | 'contentContainerStyle' | 'ListHeaderComponent' | 'ListEmptyComponent'
@@ -28,6 +31,7 @@ export function ClientList({ filterKey, ...listProps }: ClientListProps): ReactE
   return (
     <FlashList
       ref={listRef}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getClientKey}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

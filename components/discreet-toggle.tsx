@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAppStore, useFormatter } from '@/hooks/use-app-store';
@@ -8,7 +8,11 @@ import { setDiscreet } from '@/lib/store/settings-actions';
 import { IconButton, type IconButtonVariant } from './ui/icon-button';
 
 /** The rightmost button of every header. */
-export function DiscreetToggle({ variant = 'outlined' }: { variant?: IconButtonVariant }): ReactElement {
+export const DiscreetToggle = memo(function DiscreetToggle({
+  variant = 'outlined',
+}: {
+  variant?: IconButtonVariant;
+}): ReactElement {
   const store = useAppStore();
   const { t, isDiscreet } = useFormatter();
   const reportResult = useResultReport();
@@ -28,4 +32,4 @@ export function DiscreetToggle({ variant = 'outlined' }: { variant?: IconButtonV
       onPress={toggleDiscreet}
     />
   );
-}
+});

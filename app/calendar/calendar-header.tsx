@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { MonthGrid } from '@/components/pickers/month-grid';
@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { useFormatter, useToday } from '@/hooks/use-app-store';
 import { getMonth } from '@/lib/domain/dates';
 
-import { useMonthMarks } from './use-agenda';
+import { useMarksGetter } from './use-agenda';
 
 interface CalendarHeaderProps {
   selectedDate: string;
@@ -26,7 +26,8 @@ export const CalendarHeader = memo(function CalendarHeader({
   const today = useToday();
   const [view, setView] = useState({ selectedDate, month: getMonth(selectedDate) });
   if (view.selectedDate !== selectedDate) setView({ selectedDate, month: getMonth(selectedDate) });
-  const marksByDate = useMonthMarks(view.month);
+  const getMarks = useMarksGetter();
+  const selectedDates = useMemo(() => [selectedDate], [selectedDate]);
   const isToday = selectedDate === today;
 
   function selectToday(): void {
@@ -40,10 +41,10 @@ export const CalendarHeader = memo(function CalendarHeader({
         <MonthGrid
           month={view.month}
           onChangeMonth={(month) => setView({ selectedDate, month })}
-          selectedDates={[selectedDate]}
+          selectedDates={selectedDates}
           onSelectDate={onSelectDate}
           onSelectToday={selectToday}
-          marksByDate={marksByDate}
+          getMarks={getMarks}
         />
       </View>
       <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2">

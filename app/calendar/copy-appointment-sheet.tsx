@@ -14,7 +14,7 @@ import { copyOccurrence } from '@/lib/store/appointment-actions';
 import { DETAIL_SEPARATOR } from './appointment-text';
 import { MissingAppointmentSheet } from './missing-appointment-sheet';
 import { OccurrenceSummary } from './occurrence-summary';
-import { useMonthMarks } from './use-agenda';
+import { useMarksGetter } from './use-agenda';
 import { useOpenedOccurrence } from './use-opened-occurrence';
 
 export function CopyAppointmentSheet(key: SheetParams['CopyAppointment']): ReactElement {
@@ -25,7 +25,7 @@ export function CopyAppointmentSheet(key: SheetParams['CopyAppointment']): React
   const occurrence = useOpenedOccurrence(key);
   const [month, setMonth] = useState(getMonth(key.date));
   const [dates, setDates] = useState<string[]>([]);
-  const marksByDate = useMonthMarks(month);
+  const getMarks = useMarksGetter();
   const toggleDate = useCallback((date: string) => {
     setDates((current) =>
       current.includes(date) ? current.filter((other) => other !== date) : [...current, date].sort(),
@@ -58,7 +58,7 @@ export function CopyAppointmentSheet(key: SheetParams['CopyAppointment']): React
         onChangeMonth={setMonth}
         selectedDates={dates}
         onSelectDate={toggleDate}
-        marksByDate={marksByDate}
+        getMarks={getMarks}
       />
       {/* One line, so that the grid does not move under the finger as dates are added. */}
       <Text variant="detail" color="muted" numberOfLines={1} className="text-center">

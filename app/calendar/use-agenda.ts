@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import type { DayMarks } from '@/components/pickers/day-cell';
+import type { MarksGetter } from '@/components/pickers/month-page';
 import { APPOINTMENT_TYPE_STYLES } from '@/constants/appointment-types';
 import { useAppState, useFormatter } from '@/hooks/use-app-store';
 import {
@@ -46,16 +47,20 @@ export function useAgenda({ startDate, endDate }: DateRange): Agenda {
   );
 }
 
-/** Returns the dots of each date in `month`. A cancelled appointment has none. */
-export function useMonthMarks(month: string): ReadonlyMap<string, DayMarks> {
+/** A cancelled appointment has no dot. */
+export function useMarksGetter(): MarksGetter {
   const { t } = useFormatter();
-  const agenda = useAgenda(getMonthRange(month));
-  return useMemo(() => {
-    const marksByDate = new Map<string, DayMarks>();
-    for (const [date, items] of agenda) {
-      const activeItems = omitCancelled(items);
-      if (activeItems.length > 0) marksByDate.set(date, getDayMarks(t, activeItems));
-    }
-    return marksByDate;
-  }, [agenda, t]);
+  const appointments = useAppState((state) => state.dataset.appointments);
+  const repeatRules = useAppState((state) => state.dataset.repeatRules);
+  return useCallback(
+    (month) => {
+      const marksByDate = new Map<string, DayMarks>();
+      for (const [date, items] of createAgenda({ appointments, repeatRules }, getMonthRange(month))) {
+        const activeItems = omitCancelled(items);
+        if (activeItems.length > 0) marksByDate.set(date, getDayMarks(t, activeItems));
+      }
+      return marksByDate;
+    },
+    [appointments, repeatRules, t],
+  );
 }

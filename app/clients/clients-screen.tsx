@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Screen } from '@/components/screen';
@@ -41,19 +41,18 @@ function NoClientsState({ onAdd }: { onAdd: () => void }): ReactElement {
   );
 }
 
-/** Holds the query, so that a keystroke does not render the header. The typed text shows before its results. */
+/** Holds the query, so that a keystroke does not render the header. */
 function SearchableClients(): ReactElement {
   const { t } = useFormatter();
   const [query, setQuery] = useSearchQuery();
   const [view, setView] = useState<ClientView>('recent');
-  const deferredQuery = useDeferredValue(query);
   return (
     <>
       <View className="px-gutter">
         <SearchField placeholder={t('clients.list.search')} query={query} onChangeQuery={setQuery} />
       </View>
       <ClientViewChips view={view} onChangeView={setView} />
-      <ClientResults query={deferredQuery} view={view} onChangeView={setView} />
+      <ClientResults query={query} view={view} onChangeView={setView} />
     </>
   );
 }

@@ -1,39 +1,35 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Text } from '@/components/ui/text';
-import { useFormatter, useToday } from '@/hooks/use-app-store';
+import { useFormatter } from '@/hooks/use-app-store';
 import { addMonths } from '@/lib/domain/dates';
-import { listMonthWeeks, listWeekdays } from '@/lib/domain/month-weeks';
+import { listWeekdays } from '@/lib/domain/month-weeks';
 
-import { DayCell, type DayMarks } from './day-cell';
+import { MonthPage, type MonthPageProps } from './month-page';
 import { MonthSwitcher } from './month-switcher';
 
 const SWIPE_DISTANCE = 48;
 
-interface MonthGridProps {
-  month: string;
+interface MonthGridProps extends Omit<MonthPageProps, 'isVisible'> {
   onChangeMonth: (month: string) => void;
-  selectedDates: readonly string[];
-  /** Keep its identity stable, so that a selection re-renders two cells only. */
-  onSelectDate: (date: string) => void;
   onSelectToday?: () => void;
-  marksByDate?: ReadonlyMap<string, DayMarks>;
-  isMultiSelect?: boolean;
 }
 
 export function MonthGrid({
   month,
   onChangeMonth,
-  selectedDates,
-  onSelectDate,
   onSelectToday,
-  marksByDate,
-  isMultiSelect,
+  getMarks,
+  ...pageProps
 }: MonthGridProps): ReactElement {
-  const { deviceLocale, formatFullDate, formatWeekday } = useFormatter();
-  const today = useToday();
+  const { deviceLocale, formatWeekday } = useFormatter();
+  // The neighbouring months render hidden and at low priority, so that a switch only has to reveal one.
+  const deferredMonth = useDeferredValue<string | null>(month, null);
+  const deferredGetMarks = useDeferredValue(getMarks);
+  const preparedMonths =
+    deferredMonth === null ? [] : [-1, 0, 1].map((step) => addMonths(deferredMonth, step));
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-16, 16])
@@ -59,27 +55,15 @@ export function MonthGrid({
         ))}
       </View>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-        {/* Cells are keyed by position, so that a month switch updates them and mounts almost none. */}
         <View collapsable={false}>
-          {listMonthWeeks(month, deviceLocale.firstWeekday).map((week, weekIndex) => (
-            <View key={weekIndex} className="flex-row">
-              {week.map((date, dayIndex) =>
-                date === null ? (
-                  <View key={dayIndex} className="flex-1 border-2 border-transparent" />
-                ) : (
-                  <DayCell
-                    key={dayIndex}
-                    date={date}
-                    dateLabel={formatFullDate(date)}
-                    marks={marksByDate?.get(date)}
-                    role={isMultiSelect ? 'checkbox' : 'radio'}
-                    isSelected={selectedDates.includes(date)}
-                    isToday={date === today}
-                    onSelect={onSelectDate}
-                  />
-                ),
-              )}
-            </View>
+          {[...new Set([month, ...preparedMonths])].sort().map((pageMonth) => (
+            <MonthPage
+              key={pageMonth}
+              month={pageMonth}
+              isVisible={pageMonth === month}
+              getMarks={pageMonth === month ? getMarks : deferredGetMarks}
+              {...pageProps}
+            />
           ))}
         </View>
       </GestureDetector>

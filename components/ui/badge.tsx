@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type ColorName, getTint } from '@/constants/theme';
@@ -13,7 +13,7 @@ interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, color = 'primary', icon }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({ label, color = 'primary', icon }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View
@@ -26,4 +26,4 @@ export function Badge({ label, color = 'primary', icon }: BadgeProps): ReactElem
       </Text>
     </View>
   );
-}
+});

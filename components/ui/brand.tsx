@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
@@ -18,11 +18,11 @@ export function BrandGradient(): ReactElement {
 }
 
 /** Fills its parent with the background colour and two faint circles. */
-export function Backdrop(): ReactElement {
+export const Backdrop = memo(function Backdrop(): ReactElement {
   return (
     <View className="absolute inset-0 overflow-hidden bg-background">
       <View className="absolute -left-[158px] -top-[170px] h-[380px] w-[380px] rounded-full bg-primary opacity-[0.08]" />
       <View className="absolute -bottom-[70px] -right-[190px] h-[340px] w-[340px] rounded-full bg-accent opacity-[0.08]" />
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type ColorName, getTint } from '@/constants/theme';
@@ -14,13 +14,17 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside an icon carries its meaning. */
-export function Icon({ name, size = 20, color = 'foreground' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = 'foreground' }: IconProps): ReactElement {
   const { colors } = useTheme();
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});
 
 /** An icon on a tinted square of side `size`. */
-export function IconTile({ name, size = 36, color = 'primary' }: IconProps): ReactElement {
+export const IconTile = memo(function IconTile({
+  name,
+  size = 36,
+  color = 'primary',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View
@@ -30,4 +34,4 @@ export function IconTile({ name, size = 36, color = 'primary' }: IconProps): Rea
       <Icon name={name} size={Math.round(size * 0.55)} color={color} />
     </View>
   );
-}
+});

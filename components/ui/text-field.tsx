@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { type ReactElement, type ReactNode, useContext, useRef, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useContext, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/use-app-store';
@@ -29,7 +29,7 @@ export interface TextFieldProps extends Omit<
 }
 
 /** In discreet mode a value is masked, and kept, unless it is being typed into a field that was empty. */
-export function TextField({
+export const TextField = memo(function TextField({
   label,
   value,
   onChangeText,
@@ -110,4 +110,4 @@ export function TextField({
       ) : null}
     </View>
   );
-}
+});

@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
-import type { ReactElement, Ref } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { memo, type ReactElement, type Ref } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useColorStyles } from '@/hooks/use-color-styles';
 
 const VARIANT_CLASSES = {
   hero: 'text-[32px] font-extrabold leading-[40px] tracking-[-0.6px]',
@@ -20,9 +20,11 @@ const VARIANT_CLASSES = {
 };
 
 const MAX_FONT_SCALE = 2;
-const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
-/** iOS fits text by scaling only its font, so a fixed line height that rounding cuts shrinks it to 4 points. */
-const FITTED_STYLE: TextStyle = { lineHeight: undefined };
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  /** iOS fits text by scaling only its font, so a fixed line height that rounding cuts shrinks it to 4 points. */
+  fitted: { lineHeight: undefined },
+});
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;
@@ -32,7 +34,7 @@ export interface TextProps extends NativeTextProps {
   ref?: Ref<NativeText>;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'foreground',
   isTabular,
@@ -40,18 +42,18 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={clsx(VARIANT_CLASSES[variant], className)}
       style={[
-        { color: colors[color] },
-        isTabular && TABULAR_STYLE,
-        props.adjustsFontSizeToFit && FITTED_STYLE,
+        colorStyles[color],
+        isTabular && styles.tabular,
+        props.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
       {...props}
     />
   );
-}
+});

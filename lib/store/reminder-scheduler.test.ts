@@ -64,6 +64,14 @@ describe('refill', () => {
     expect(listPendingTimes(services)).toEqual(['2027-02-05T19:45']);
   });
 
+  it('schedules without a timer when the app leaves the foreground after a save', async () => {
+    const { store, services } = await launchScheduler({});
+    await store.commit(() => [putRecord('appointments', TONIGHT)]);
+    services.lifecycle.setState('background');
+    await jest.advanceTimersByTimeAsync(0);
+    expect(listPendingTimes(services)).toEqual(['2027-02-05T19:45']);
+  });
+
   it('submits only what changed', async () => {
     const { store, services } = await launchScheduler({ appointments: [TONIGHT, TOMORROW] });
     await commitAndRefill(store, [putRecord('appointments', { ...TONIGHT, reminderMinutes: 60 })]);

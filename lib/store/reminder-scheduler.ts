@@ -11,6 +11,9 @@ import { getFormatter } from './formatter';
 import { createPendingNotifications } from './pending-notifications';
 import { createTaskQueue } from './task-queue';
 
+/** Lets the screen finish its response to a change first, and merges changes that follow each other closely. */
+const REFILL_DELAY_MS = 300;
+
 const STATE_INPUTS = ['loadStatus', 'isDiscreet', 'deviceLocale', 'notificationPermission'] as const;
 const DATASET_INPUTS = ['appointments', 'repeatRules', 'clients', 'settings'] as const;
 
@@ -42,7 +45,7 @@ function listNotificationItems(state: AppState, now: Date): NotificationItem[] {
 }
 
 /**
- * Keeps the operating system's notifications in step with the store: at launch, on return to the foreground
+ * Keeps the operating system's notifications in step with the store: at launch, on leaving or entering the foreground
  * and after each change that can affect a reminder. Returns the function that stops it.
  */
 export function startReminderScheduler(store: AppStore): () => void {
@@ -68,10 +71,16 @@ export function startReminderScheduler(store: AppStore): () => void {
     void store.commit((dataset) => createNoContactRefillChange(dataset, now));
   }
 
-  /** The timer lets the save that caused the refill finish first, and merges the changes of one event. */
-  function requestRefill(): void {
+  function startRefill(): void {
     clearTimeout(refillTimer);
-    refillTimer = setTimeout(() => enqueue(refillNotifications).catch(errorLog.record), 0);
+    enqueue(refillNotifications).catch(errorLog.record);
+  }
+
+  function requestRefill(): void {
+    // Android does not run timers in the background.
+    if (lifecycle.getState() !== 'active') return startRefill();
+    clearTimeout(refillTimer);
+    refillTimer = setTimeout(startRefill, REFILL_DELAY_MS);
   }
 
   const unsubscribeFromState = store.state.subscribe((current, previous) => {
@@ -82,9 +91,7 @@ export function startReminderScheduler(store: AppStore): () => void {
     }
     requestRefill();
   });
-  const unsubscribeFromLifecycle = lifecycle.subscribe((lifecycleState) => {
-    if (lifecycleState === 'active') requestRefill();
-  });
+  const unsubscribeFromLifecycle = lifecycle.subscribe(requestRefill);
   requestRefill();
 
   return () => {
