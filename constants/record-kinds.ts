@@ -17,7 +17,6 @@ export const APPOINTMENT_TYPES = [
 export type AppointmentType = (typeof APPOINTMENT_TYPES)[number];
 
 export const APPOINTMENT_STATUSES = ['planned', 'done', 'cancelled'] as const;
-export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
 
 export const EARNING_KINDS = ['sales', 'tip', 'commission'] as const;
 export type EarningKind = (typeof EARNING_KINDS)[number];

@@ -1,4 +1,4 @@
-export interface SeededRandom {
+interface SeededRandom {
   /** Returns an integer from 0 to `bound - 1`. */
   drawInteger(bound: number): number;
   drawItem<Item>(items: readonly Item[]): Item;

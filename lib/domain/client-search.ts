@@ -3,7 +3,7 @@ import { listMemos } from './memos';
 import type { Client, Memo } from './records';
 import { normalizeSearchText } from './search-text';
 
-export interface NoteMatch {
+interface NoteMatch {
   kind: 'drink' | 'topic' | 'memo';
   /** The note on one line, starting shortly before the match. */
   excerpt: string;

@@ -8,7 +8,7 @@ import { sortByKey } from './sort-by-key';
 export const CLIENT_VIEWS = ['recent', 'alphabetical', 'toContact', 'birthdays'] as const;
 export type ClientView = (typeof CLIENT_VIEWS)[number];
 
-export interface ClientViewContext {
+interface ClientViewContext {
   today: string;
   noContactDays: number;
 }

@@ -12,7 +12,7 @@ export interface Identified {
 }
 
 /** Part of the storage format, as is `getShardIndex`. */
-export const SHARD_COUNT = 64;
+const SHARD_COUNT = 64;
 
 function getShardIndex(id: string): number {
   let hash = 0;

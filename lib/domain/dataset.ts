@@ -16,7 +16,7 @@ export const COLLECTION_NAMES: readonly CollectionName[] = [
   'goals',
 ];
 
-export type Collections = { readonly [Name in CollectionName]: Collection<RecordOf<Name>> };
+type Collections = { readonly [Name in CollectionName]: Collection<RecordOf<Name>> };
 export type RecordLists = { [Name in CollectionName]: RecordOf<Name>[] };
 
 /** Everything that the app stores outside secure storage. */

@@ -9,7 +9,7 @@ import type { EarningEntry } from './records';
 import { sortByKey } from './sort-by-key';
 
 /** Totals are in hundredths. */
-export interface EarningDay {
+interface EarningDay {
   date: string;
   total: number;
   entries: EarningEntry[];

@@ -6,13 +6,13 @@ import type { MonthlyGoal } from './records';
 import { sortByKey } from './sort-by-key';
 
 /** Amounts are in hundredths. */
-export type GoalPace =
+type GoalPace =
   | { kind: 'reached' }
   | { kind: 'missed'; amount: number }
   | { kind: 'perShift' | 'perDay'; amount: number; count: number };
 
 /** What is left of a month in which to earn. */
-export interface RemainingTime {
+interface RemainingTime {
   shiftCount: number;
   /** Includes today. */
   dayCount: number;

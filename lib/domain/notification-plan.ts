@@ -15,7 +15,7 @@ export interface PlannedNotification {
   subject: NotificationSubject;
 }
 
-export type NotificationTarget =
+type NotificationTarget =
   | { kind: 'appointment'; occurrenceKey: OccurrenceKey }
   | { kind: 'client'; clientId: string }
   | { kind: 'reminderList' };

@@ -9,7 +9,7 @@ import type { Visit } from './records';
 /** The fields of a visit that the user edits. */
 export type VisitDetails = Pick<Visit, 'at' | 'venueId' | 'spent'>;
 
-export interface VisitFormValues {
+interface VisitFormValues {
   date: string;
   time: string;
   /** Null for none: react-hook-form reads an undefined value as the field's default. */

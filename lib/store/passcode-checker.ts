@@ -15,7 +15,7 @@ import type { LockState } from './lock-state';
 export type PasscodeResult = 'correct' | 'wrong' | 'lockedOut' | 'storageFailed';
 
 /** Keeps the passcode fields of the lock state equal to secure storage. Calls must not overlap. */
-export interface PasscodeChecker {
+interface PasscodeChecker {
   load(): Promise<'present' | 'absent' | 'unreadable'>;
   verify(passcode: string): Promise<PasscodeResult>;
   /** Resolves false, and keeps the previous passcode, when the write fails. */

@@ -2,7 +2,7 @@ import type { NotificationItem } from '@/lib/services/notifier';
 import type { Services } from '@/lib/services/services';
 
 /** Tracks what the operating system holds. Calls of `submit` must not overlap. */
-export interface PendingNotifications {
+interface PendingNotifications {
   /** Makes `items` the pending notifications. An item that fails is logged and retried by the next call. */
   submit(items: NotificationItem[]): Promise<void>;
   /** Makes the next `submit` cancel everything first, as the first one does. */
