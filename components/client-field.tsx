@@ -13,10 +13,12 @@ import { Text } from './ui/text';
 interface ClientFieldProps {
   clientId: string | undefined;
   onChange: (clientId: string | undefined) => void;
+  /** For a form that shows the warning note elsewhere. */
+  isWarningHidden?: boolean;
 }
 
 /** A row of a form's `ListCard` that opens the client picker and shows the client's warning note. */
-export function ClientField({ clientId, onChange }: ClientFieldProps): ReactElement {
+export function ClientField({ clientId, onChange, isWarningHidden }: ClientFieldProps): ReactElement {
   const { t, formatClientName, formatPrivateText } = useFormatter();
   const { openPicker } = useOverlays();
   const client = useClient(clientId);
@@ -29,7 +31,7 @@ export function ClientField({ clientId, onChange }: ClientFieldProps): ReactElem
         value={client ? formatClientName(client.name) : t('common.none')}
         onPress={() => openPicker(<ClientPickerSheet clientId={client?.id} onSelect={onChange} />)}
       />
-      {client?.warningNote ? (
+      {client?.warningNote && !isWarningHidden ? (
         <View className="flex-row items-center gap-1.5 pb-2.5 pl-8">
           <Icon name="alert-outline" size={15} color="warning" />
           <Text variant="detail" color="warning" numberOfLines={2} className="flex-1">

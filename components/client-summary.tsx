@@ -19,8 +19,14 @@ interface SummaryLine {
   text: string | undefined;
 }
 
+interface ClientSummaryProps {
+  clientId: string;
+  /** For a form that shows the warning note elsewhere. */
+  isWarningHidden: boolean;
+}
+
 /** What to know just before meeting the client. Renders nothing when the client does not exist. */
-export function ClientSummary({ clientId }: { clientId: string }): ReactElement | null {
+export function ClientSummary({ clientId, isWarningHidden }: ClientSummaryProps): ReactElement | null {
   const { t, formatAmount, formatClientName, formatDate, formatPrivateText } = useFormatter();
   const today = useToday();
   const client = useClient(clientId);
@@ -66,7 +72,9 @@ export function ClientSummary({ clientId }: { clientId: string }): ReactElement 
         </Text>
         <BirthdayBadge client={client} />
       </View>
-      {client.warningNote ? <Notice tone="warning" title={formatPrivateText(client.warningNote)} /> : null}
+      {client.warningNote && !isWarningHidden ? (
+        <Notice tone="warning" title={formatPrivateText(client.warningNote)} />
+      ) : null}
       {lines.map(({ icon, label, text }) => (
         <View key={icon} className="flex-row gap-2">
           <Icon name={icon} size={16} color="muted" />

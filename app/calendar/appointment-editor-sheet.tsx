@@ -59,6 +59,8 @@ function AppointmentEditor({
   const { form, ...fieldProps } = useAppointmentForm(original, !occurrence);
   const { draft, onChange } = fieldProps;
   const { isDirty, errors } = form.formState;
+  // The summary may be scrolled out of view when a client is chosen, so the field then shows the warning.
+  const isClientChanged = draft.clientId !== original.clientId;
 
   async function saveDraft(values: AppointmentDraft): Promise<void> {
     if (occurrence && !isDirty) return close();
@@ -111,7 +113,9 @@ function AppointmentEditor({
       }
       footer={footer}
     >
-      {draft.clientId !== null && <ClientSummary clientId={draft.clientId} />}
+      {draft.clientId !== null && (
+        <ClientSummary clientId={draft.clientId} isWarningHidden={isClientChanged} />
+      )}
       <TypeField {...fieldProps} />
       <DateTimeFields {...fieldProps} />
       <OverlapNotice draft={draft} editedOccurrence={occurrence} />
@@ -119,6 +123,7 @@ function AppointmentEditor({
         <ClientField
           clientId={draft.clientId ?? undefined}
           onChange={(id) => onChange({ clientId: id ?? null })}
+          isWarningHidden={!isClientChanged}
         />
         <VenueField
           venueId={draft.venueId ?? undefined}

@@ -61,7 +61,7 @@ it('opens the paywall instead of creating an eleventh client', async () => {
 it('summarizes the selected client', async () => {
   await openPicker(RECORDS);
   await pressControl('Kenta Mori, Shellfish allergy');
-  expect(screen.getAllByText('Shellfish allergy')[0]).toBeVisible();
+  expect(screen.getByText('Shellfish allergy')).toBeVisible();
   expect(screen.getByText('Drinks Oolong, Gin')).toBeVisible();
   expect(screen.getByText('Topics Golf')).toBeVisible();
   expect(screen.getByText('Last memo 3 Feb · Got a puppy')).toBeVisible();

@@ -26,7 +26,7 @@ describe('a client’s appointment', () => {
     await pressControl(/^Kenta Mori, /);
 
     for (const text of [/Shellfish allergy/, /Oolong/, /Marathon/, /Prefers the corner table/]) {
-      expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+      expect(screen.getByText(text)).toBeOnTheScreen();
     }
   });
 
