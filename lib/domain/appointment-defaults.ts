@@ -82,6 +82,13 @@ function getDefaultType(dataset: Dataset): AppointmentType {
   return recentTypes.length === 0 || recentTypes.includes('shift') ? 'shift' : recentTypes[0];
 }
 
+/** Returns `reservation`, except for a user who works no shifts: then the type last booked with a client. */
+function getClientBookingType(dataset: Dataset): AppointmentType {
+  if (getDefaultType(dataset) === 'shift') return 'reservation';
+  const latest = listLatestAppointments(dataset.appointments).find(({ clientId }) => clientId !== undefined);
+  return latest?.type ?? 'reservation';
+}
+
 /** Returns the times, venue and reminder of the last saved appointment of `type`. */
 export function getTypeDefaults(dataset: Dataset, type: AppointmentType): TypeDefaults {
   const latest = listLatestAppointments(dataset.appointments).find(
@@ -96,9 +103,9 @@ export function getTypeDefaults(dataset: Dataset, type: AppointmentType): TypeDe
   return { startTime, endTime, venueId: venueId ?? null, reminderMinutes: latest?.reminderMinutes ?? null };
 }
 
-/** With `clientId`, the draft is a reservation for that client. */
+/** With `clientId`, the draft is a booking for that client. */
 export function createNewDraft(dataset: Dataset, date: string, clientId?: string): AppointmentDraft {
-  const type = clientId === undefined ? getDefaultType(dataset) : 'reservation';
+  const type = clientId === undefined ? getDefaultType(dataset) : getClientBookingType(dataset);
   return {
     type,
     date,

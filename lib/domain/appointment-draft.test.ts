@@ -37,6 +37,18 @@ describe('createNewDraft', () => {
 
     expect(createNewDraft(dataset, '2027-02-09').type).toBe('beauty');
   });
+
+  it.each([
+    ['call', 'beauty'],
+    ['shift', 'reservation'],
+  ] as const)('books a client after a beauty booking and a %s as %s', (type, expectedType) => {
+    const appointments = [
+      buildAppointment({ type: 'beauty', clientId: 'client-1' }),
+      buildAppointment({ id: 'later', type, updatedAt: LATER }),
+    ];
+
+    expect(createNewDraft(buildDataset({ appointments }), '2027-02-09', 'client-2').type).toBe(expectedType);
+  });
 });
 
 describe('getTypeDefaults', () => {
