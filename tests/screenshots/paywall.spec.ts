@@ -1,17 +1,8 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { findControl, openPreview, pressControls } from '../support/preview-page';
 import { defineScenario } from './define-scenario';
-
-const DESKTOP = { width: 1280, height: 1000 };
-
-/** The developer panel shows only in a wide window. */
-async function pressPanelButton(page: Page, group: string, label: string): Promise<void> {
-  const viewport = page.viewportSize() ?? DESKTOP;
-  await page.setViewportSize(DESKTOP);
-  await page.getByRole('group', { name: group }).getByRole('button', { name: label }).click();
-  await page.setViewportSize(viewport);
-}
+import { pressPanelButton } from './developer-panel';
 
 defineScenario('paywall', async ({ page, parameters, capture, t }) => {
   const premiumCard = new RegExp(`^${t('paywall.name')}`);

@@ -1,17 +1,13 @@
 import { enterText, openPreview, pressControls } from '../support/preview-page';
 import { defineScenario } from './define-scenario';
-
-const PANEL_VIEWPORT = { width: 1280, height: 900 };
+import { pressPanelButton } from './developer-panel';
 
 defineScenario('reminders', async ({ page, parameters, capture, t }) => {
   await openPreview(page, { ...parameters, now: '2027-02-05T12:00' });
   await pressControls(page, t('calendar.reminders'));
   await capture('reminders-list');
 
-  const viewport = page.viewportSize() ?? PANEL_VIEWPORT;
-  await page.setViewportSize(PANEL_VIEWPORT);
-  await page.getByText('denied', { exact: true }).click();
-  await page.setViewportSize(viewport);
+  await pressPanelButton(page, 'Notification permission', 'denied');
   await pressControls(page, t('discreet.toggle'));
   await page.getByRole('button', { name: t('reminders.permission.openSettings') }).waitFor();
   await capture('reminders-denied-discreet');
