@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -23,7 +24,7 @@ import { OccurrenceCard } from './occurrence-card';
 
 export const AppointmentRow = memo(function AppointmentRow(occurrence: Occurrence): ReactElement {
   const formatter = useFormatter();
-  const { t, formatTime, formatPrivateText } = formatter;
+  const { t, deviceLocale, formatTime, formatPrivateText } = formatter;
   const { appointment, startAt, endAt } = occurrence;
   const { client, title, details } = useAppointmentText(appointment);
   const today = useToday();
@@ -59,7 +60,9 @@ export const AppointmentRow = memo(function AppointmentRow(occurrence: Occurrenc
 
   return (
     <OccurrenceCard occurrence={occurrence} title={title} label={labelParts.join(', ')}>
-      <View className="min-w-11 gap-0.5 self-start">
+      <View
+        className={clsx('gap-0.5 self-start', deviceLocale.uses24HourClock ? 'min-w-11' : 'min-w-[74px]')}
+      >
         <Text
           variant="rowTitle"
           color={isCancelled ? 'muted' : 'foreground'}

@@ -14,7 +14,7 @@ export function OccurrenceSummary({ occurrence }: { occurrence: Occurrence }): R
   const formatter = useFormatter();
   const { title, details } = useAppointmentText(occurrence.appointment);
   const { icon, hue } = APPOINTMENT_TYPE_STYLES[occurrence.appointment.type];
-  const dateAndTimes = `${formatter.formatDay(occurrence.date)} ${formatTimeRange(formatter, occurrence)}`;
+  const dateAndTimes = [formatter.formatDay(occurrence.date), formatTimeRange(formatter, occurrence)];
   return (
     <View accessible className="flex-row items-center gap-3">
       <IconTile name={icon} color={hue} size={44} />
@@ -23,7 +23,7 @@ export function OccurrenceSummary({ occurrence }: { occurrence: Occurrence }): R
           {title}
         </Text>
         <Text variant="detail" color="muted">
-          {[dateAndTimes, ...details].join(DETAIL_SEPARATOR)}
+          {[...dateAndTimes, ...details].join(DETAIL_SEPARATOR)}
         </Text>
       </View>
     </View>

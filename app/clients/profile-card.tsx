@@ -56,7 +56,7 @@ function ClientStats({ client, history }: ProfileCardProps): ReactElement {
   return (
     <StatRow
       stats={[
-        { label: t('clients.stats.visits'), value: String(history.length) },
+        { label: t('clients.stats.visits', { count: history.length }), value: String(history.length) },
         { label: t('clients.stats.spent'), value: formatAmount(sumSpent(history)) },
         { ...contactStat, color: isContactOverdue(client, today, noContactDays) ? 'warning' : undefined },
       ]}

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Sheet } from '@/components/overlays/sheet';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
 import type { SheetParams } from '@/constants/routes';
 import { useAppStore, useFormatter, useToday } from '@/hooks/use-app-store';
 import { useCloseLayer } from '@/hooks/use-overlays';
@@ -79,21 +80,23 @@ function EntryForm({ entryId, initialValues, occurrence }: EntryFormProps): Reac
     <Sheet
       title={t(isNew ? 'earnings.entry.newTitle' : 'earnings.entry.editTitle')}
       hasUnsavedChanges={form.formState.isDirty}
+      actions={
+        !isNew && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('earnings.entry.delete')}
+            onPress={() => removeEntry(entryId)}
+          />
+        )
+      }
       footer={
         <View className="flex-row gap-2">
-          {isNew ? (
+          {isNew && (
             <Button
               variant="secondary"
               label={t('earnings.entry.saveAndAdd')}
               onPress={() => form.handleSubmit(submitAndContinue)()}
               className="shrink"
-            />
-          ) : (
-            <Button
-              variant="destructive"
-              icon="trash-can-outline"
-              label={t('common.delete')}
-              onPress={() => removeEntry(entryId)}
             />
           )}
           <Button

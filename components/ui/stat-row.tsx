@@ -14,11 +14,11 @@ export function StatRow({ stats }: StatRowProps): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-y-2">
       {stats.map(({ label, value, color }) => (
-        <View key={label} accessible className="min-w-[28%] max-w-full grow items-center gap-0.5 px-1">
+        <View key={label} accessible className="max-w-full grow items-center gap-0.5 px-1">
           <Text variant="title" color={color} isTabular className="text-center">
             {value}
           </Text>
-          <Text variant="caption" color="muted" className="text-center">
+          <Text variant="caption" color="muted" className="min-w-[72px] text-center">
             {label}
           </Text>
         </View>

@@ -165,7 +165,7 @@ describe('the entry form', () => {
 
   it('deletes an entry and restores it with Undo', async () => {
     const services = await openEarnings(LINKED_RECORDS);
-    await pressControls(/^Sales, /, 'Delete');
+    await pressControls(/^Sales, /, 'Delete entry');
     expect(screen.getByText('Nothing logged this month.')).toBeVisible();
     await pressControl('Undo');
     expect(await readStoredEntries(services)).toEqual([LINKED_ENTRY]);
