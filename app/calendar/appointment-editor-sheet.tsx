@@ -58,7 +58,7 @@ function AppointmentEditor({
   });
   const { form, ...fieldProps } = useAppointmentForm(original, !occurrence);
   const { draft, onChange } = fieldProps;
-  const { isDirty, errors } = form.formState;
+  const { isDirty } = form.formState;
   // The summary may be scrolled out of view when a client is chosen, so the field then shows the warning.
   const isClientChanged = draft.clientId !== original.clientId;
 
@@ -130,7 +130,7 @@ function AppointmentEditor({
           onChange={(id) => onChange({ venueId: id ?? null })}
         />
         <ReminderField {...fieldProps} />
-        <RepeatFields {...fieldProps} issue={errors.untilDate?.message} />
+        <RepeatFields {...fieldProps} control={form.control} />
       </ListCard>
       <FormTextField
         control={form.control}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { type Control, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { DatePickerSheet } from '@/components/pickers/date-picker-sheet';
@@ -8,15 +9,20 @@ import { ListRow } from '@/components/ui/list-row';
 import { WEEK_COUNT_OPTIONS } from '@/constants/appointment-types';
 import { useFormatter } from '@/hooks/use-app-store';
 import { useOverlays } from '@/hooks/use-overlays';
-import { isRepeating } from '@/lib/domain/appointment-draft';
+import { type AppointmentDraft, isRepeating } from '@/lib/domain/appointment-draft';
 import { getWeekday } from '@/lib/domain/dates';
 
 import { formatInterval } from './appointment-text';
 import type { DraftFieldProps } from './use-appointment-form';
 import { WeekdayPicker } from './weekday-picker';
 
-/** `issue` is the schema issue of the end date. */
-export function RepeatFields({ draft, onChange, issue }: DraftFieldProps & { issue?: string }): ReactElement {
+interface RepeatFieldsProps extends DraftFieldProps {
+  control: Control<AppointmentDraft>;
+}
+
+export function RepeatFields({ draft, onChange, control }: RepeatFieldsProps): ReactElement {
+  // Read here and not in the editor, because every submit publishes the errors and would render all of it.
+  const issue = useFormState({ control }).errors.untilDate?.message;
   const { t, formatDay } = useFormatter();
   const { openPicker } = useOverlays();
   const interval = isRepeating(draft) ? draft.intervalWeeks : null;
