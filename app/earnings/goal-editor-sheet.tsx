@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { AmountField } from '@/components/amount-field';
 import { Sheet } from '@/components/overlays/sheet';
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import type { SheetParams } from '@/constants/routes';
 import { useAppStore, useFormatter } from '@/hooks/use-app-store';
 import { useCloseLayer } from '@/hooks/use-overlays';
@@ -39,19 +39,12 @@ export function GoalEditorSheet({ month }: SheetParams['GoalEditor']): ReactElem
     <Sheet
       title={t('earnings.goal.title', { month: formatMonth(month) })}
       hasUnsavedChanges={formState.isDirty}
-      footer={
-        <View className="flex-row gap-2">
-          {goal?.month === month && (
-            <Button
-              variant="destructive"
-              label={t('earnings.goal.remove')}
-              onPress={removeGoal}
-              className="flex-1"
-            />
-          )}
-          <Button label={t('common.save')} onPress={() => handleSubmit(submitGoal)()} className="flex-1" />
-        </View>
+      actions={
+        goal?.month === month && (
+          <IconButton icon="trash-can-outline" label={t('earnings.goal.remove')} onPress={removeGoal} />
+        )
       }
+      footer={<Button label={t('common.save')} onPress={() => handleSubmit(submitGoal)()} />}
     >
       <AmountField
         control={control}

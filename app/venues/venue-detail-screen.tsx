@@ -39,7 +39,7 @@ export function VenueDetailScreen({ route }: ScreenProps<'VenueDetail'>): ReactE
       <Card className="flex-row items-center gap-3.5">
         <IconTile name="map-marker-outline" color={venue.colour} size={56} />
         <View className="flex-1 items-start gap-1">
-          <Text role="heading" variant="figure" className="max-w-full">
+          <Text role="heading" variant="title" className="max-w-full">
             {formatPrivateText(venue.name)}
           </Text>
           <Badge

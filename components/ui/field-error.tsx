@@ -15,8 +15,8 @@ export function FieldError({ issue }: { issue: string | undefined }): ReactEleme
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <View className="flex-row items-center gap-1.5">
-      <Icon name="alert-circle-outline" size={15} color="error" />
+    <View className="flex-row gap-1.5">
+      <Icon name="alert-circle-outline" size={17} color="error" />
       <Text variant="detail" color="error" className="flex-1">
         {message}
       </Text>
