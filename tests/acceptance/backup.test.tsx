@@ -25,6 +25,9 @@ const KEY_DERIVATION_WAIT = { timeout: 60_000, interval: 500 };
 const THREE_CLIENTS = { clients: buildClients(3) };
 const OTHER_CLIENT = { clients: [buildClient({ id: 'other', name: 'Mia' })] };
 
+// The key derivation yields through timers, also while a test builds its backup outside the app.
+beforeEach(() => jest.useRealTimers());
+
 async function readStoredSnapshot(services: FakeServices): Promise<Snapshot> {
   return createSnapshot((await launchStore(services)).state.getState().dataset);
 }

@@ -20,3 +20,8 @@ const { Buffer: nodeBuffer } = globalThis;
 Object.assign(globalThis, { Buffer: undefined });
 jest.requireActual('@exodus/bytes/encoding.js');
 Object.assign(globalThis, { Buffer: nodeBuffer });
+
+// Timers then fire only while a test waits, so no animation or toast updates the tree between two steps.
+beforeEach(() =>
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'Date', 'performance'] }),
+);
