@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import type { SheetParams } from '@/constants/routes';
 import { useAppStore, useFormatter } from '@/hooks/use-app-store';
+import { useHasDrawnFirstFrame } from '@/hooks/use-has-drawn-first-frame';
 import { useCloseLayer } from '@/hooks/use-overlays';
 import { useResultReport } from '@/hooks/use-result-report';
 import { getMonth } from '@/lib/domain/dates';
@@ -26,6 +27,8 @@ export function CopyAppointmentSheet(key: SheetParams['CopyAppointment']): React
   const [month, setMonth] = useState(getMonth(key.date));
   const [dates, setDates] = useState<string[]>([]);
   const getMarks = useMarksGetter();
+  // The sheet starts sliding in before the dots have rendered.
+  const hasDrawnFirstFrame = useHasDrawnFirstFrame();
   const toggleDate = useCallback((date: string) => {
     setDates((current) =>
       current.includes(date) ? current.filter((other) => other !== date) : [...current, date].sort(),
@@ -58,7 +61,7 @@ export function CopyAppointmentSheet(key: SheetParams['CopyAppointment']): React
         onChangeMonth={setMonth}
         selectedDates={dates}
         onSelectDate={toggleDate}
-        getMarks={getMarks}
+        getMarks={hasDrawnFirstFrame ? getMarks : undefined}
       />
       {/* One line, so that the grid does not move under the finger as dates are added. */}
       <Text variant="detail" color="muted" numberOfLines={1} className="text-center">

@@ -1,8 +1,9 @@
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Backdrop } from '@/components/ui/brand';
 import { IsBackSuspendedContext } from '@/hooks/use-back-button';
+import { useHasDrawnFirstFrame } from '@/hooks/use-has-drawn-first-frame';
 import { useIsLocked, useLockState } from '@/hooks/use-lock';
 import { selectIsContentVisible } from '@/lib/store/lock-state';
 
@@ -17,7 +18,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
   const isLocked = useIsLocked();
   const isContentVisible = useLockState(selectIsContentVisible);
   // At launch the lock screen is drawn first, and the content renders while the user types.
-  const hasDrawnFirstFrame = useDeferredValue(true, false);
+  const hasDrawnFirstFrame = useHasDrawnFirstFrame();
   return (
     <>
       <View

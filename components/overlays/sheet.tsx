@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-app-store';
 import { useBackButton } from '@/hooks/use-back-button';
+import { useHasDrawnFirstFrame } from '@/hooks/use-has-drawn-first-frame';
 import { useCloseLayer, useOverlays } from '@/hooks/use-overlays';
 
 import { getEscapeProps } from './escape-props';
@@ -32,6 +33,11 @@ interface SheetProps {
   /** Stays above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
+}
+
+/** The sheet's height does not depend on this content, so it starts sliding in before its list has rendered. */
+function FullHeightBody({ children }: { children: ReactNode }): ReactElement {
+  return <View className="flex-1 gap-3 px-gutter pt-1">{useHasDrawnFirstFrame() && children}</View>;
 }
 
 export function Sheet({
@@ -117,7 +123,7 @@ export function Sheet({
             </View>
           </GestureDetector>
           {isFullHeight ? (
-            <View className="flex-1 gap-3 px-gutter pt-1">{children}</View>
+            <FullHeightBody>{children}</FullHeightBody>
           ) : (
             <FormScrollView contentClassName="gap-3 px-gutter pb-2 pt-1">{children}</FormScrollView>
           )}

@@ -8,7 +8,7 @@ import { DayCell, type DayMarks } from './day-cell';
 
 const styles = StyleSheet.create({ hidden: { display: 'none' } });
 
-/** Returns the marks of each date in `month` that has any. */
+/** Returns the marks of each marked date in `month`. */
 export type MarksGetter = (month: string) => ReadonlyMap<string, DayMarks>;
 
 export interface MonthPageProps {

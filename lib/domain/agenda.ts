@@ -7,7 +7,7 @@ export interface AgendaItem {
   isContinuation: boolean;
 }
 
-/** The items of each date that has any: continuations first, then by start time. */
+/** The items of each non-empty date: continuations first, then by start time. */
 export type Agenda = ReadonlyMap<string, AgendaItem[]>;
 
 /** An occurrence that ends at midnight takes no time on the next day. */
