@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { type ControllerRenderProps, useController } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { useAppState, useFormatter } from '@/hooks/use-app-store';
+import { useAppStore, useFormatter } from '@/hooks/use-app-store';
 import { type ClientFormValues, type TagInput, tagInputSchema } from '@/lib/domain/client-form';
 import { listDrinkSuggestions } from '@/lib/domain/client-suggestions';
 
@@ -62,7 +62,9 @@ export function DrinksField({ control }: ClientFormFieldProps): ReactElement {
   const { t, formatPrivateText, isDiscreet } = useFormatter();
   const { field } = useController({ control, name: 'drinks' });
   const { items, draft } = field.value;
-  const clients = useAppState((state) => state.dataset.clients);
+  const store = useAppStore();
+  // Read once, so that saving this client does not render the closing form again.
+  const [clients] = useState(() => store.state.getState().dataset.clients);
   const suggestions = isDiscreet ? [] : listDrinkSuggestions(clients, draft, items);
   return (
     <View>

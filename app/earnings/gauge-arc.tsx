@@ -2,7 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { TRANSITION_CONFIG } from '@/components/overlays/use-layer-transition';
+import { TRANSITION_CONFIG } from '@/components/overlays/layer-transition';
 import { useTheme } from '@/hooks/use-theme';
 
 const WIDTH = 248;

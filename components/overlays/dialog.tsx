@@ -1,17 +1,16 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { type ReactElement, useRef } from 'react';
+import { ScrollView, View, type Text as NativeText } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import type { DialogRequest } from '@/hooks/overlay-store';
 import { useFormatter } from '@/hooks/use-app-store';
-import { useBackButton } from '@/hooks/use-back-button';
 import { useCloseLayer } from '@/hooks/use-overlays';
 
 import { getEscapeProps } from './escape-props';
 import { Scrim } from './scrim';
-import { useLayerTransition } from './use-layer-transition';
+import { LayerTransition } from './layer-transition';
 
 interface DialogProps {
   request: DialogRequest<unknown>;
@@ -21,7 +20,8 @@ interface DialogProps {
 export function Dialog({ request, onAnswer }: DialogProps): ReactElement {
   const { t } = useFormatter();
   const close = useCloseLayer();
-  const { progress, titleRef, isClosing } = useLayerTransition();
+  const progress = useSharedValue(0);
+  const titleRef = useRef<NativeText>(null);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ scale: 0.95 + 0.05 * progress.get() }],
@@ -33,11 +33,11 @@ export function Dialog({ request, onAnswer }: DialogProps): ReactElement {
     onAnswer(value);
   }
   const cancelDialog = (): void => submitAnswer(undefined);
-  useBackButton(cancelDialog, !isClosing);
 
   const neutralVariant = choices.length === 1 ? 'primary' : 'secondary';
   return (
     <View className="flex-1 items-center justify-center px-6 py-16">
+      <LayerTransition progress={progress} titleRef={titleRef} onBack={cancelDialog} />
       <Scrim progress={progress} onPress={cancelDialog} />
       <Animated.View style={[{ width: '100%', maxWidth: 360, flexShrink: 1 }, animatedStyle]}>
         <View

@@ -16,7 +16,7 @@ import { LayerIdContext, OverlaysContext, useOverlays } from '@/hooks/use-overla
 
 import { Dialog } from './dialog';
 import { ToastView } from './toast-view';
-import { TRANSITION_MS } from './use-layer-transition';
+import { TRANSITION_MS } from './layer-transition';
 
 /** Each entry is a getter, so that a sheet's module is evaluated when it first opens. */
 export type SheetRegistry = { [Name in SheetName]: () => ComponentType<SheetParams[Name]> };

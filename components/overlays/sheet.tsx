@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { KeyboardAvoidingView, useWindowDimensions, View, type Text as NativeText } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,13 +10,12 @@ import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-app-store';
-import { useBackButton } from '@/hooks/use-back-button';
 import { useHasDrawnFirstFrame } from '@/hooks/use-has-drawn-first-frame';
 import { useCloseLayer, useOverlays } from '@/hooks/use-overlays';
 
 import { getEscapeProps } from './escape-props';
 import { Scrim } from './scrim';
-import { TRANSITION_CONFIG, useLayerTransition } from './use-layer-transition';
+import { LayerTransition, TRANSITION_CONFIG } from './layer-transition';
 
 const DISMISS_DISTANCE = 100;
 const DISMISS_VELOCITY = 900;
@@ -52,7 +51,8 @@ export function Sheet({
   const { askConfirmation } = useOverlays();
   const close = useCloseLayer();
   const insets = useSafeAreaInsets();
-  const { progress, titleRef, isClosing } = useLayerTransition();
+  const progress = useSharedValue(0);
+  const titleRef = useRef<NativeText>(null);
   const sheetHeight = useSharedValue(useWindowDimensions().height);
   const dragDistance = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
@@ -71,7 +71,6 @@ export function Sheet({
     });
     if (isConfirmed) close();
   }
-  useBackButton(requestClose, !isClosing);
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(8)
@@ -88,6 +87,7 @@ export function Sheet({
       keyboardVerticalOffset={MIN_BOTTOM_PADDING - bottomPadding}
       style={{ flex: 1, justifyContent: 'flex-end', overflow: 'hidden', paddingTop: insets.top + 8 }}
     >
+      <LayerTransition progress={progress} titleRef={titleRef} onBack={requestClose} />
       <Scrim progress={progress} onPress={requestClose} />
       <Animated.View
         onLayout={({ nativeEvent }) => sheetHeight.set(nativeEvent.layout.height)}

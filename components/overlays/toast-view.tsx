@@ -10,7 +10,7 @@ import type { Toast } from '@/hooks/overlay-store';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useOverlays } from '@/hooks/use-overlays';
 
-import { TRANSITION_CONFIG } from './use-layer-transition';
+import { TRANSITION_CONFIG } from './layer-transition';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;

@@ -1,10 +1,11 @@
-import { type RefObject, useContext, useEffect, useRef, useState } from 'react';
+import { type RefObject, useContext, useEffect, useState } from 'react';
 import type { Text } from 'react-native';
-import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Easing, type SharedValue, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { getLastPressedRef } from '@/components/ui/touchable';
 import { useServices } from '@/hooks/use-app-store';
+import { useBackButton } from '@/hooks/use-back-button';
 import { LayerIdContext, useOverlays } from '@/hooks/use-overlays';
 
 export const TRANSITION_MS = 240;
@@ -18,24 +19,26 @@ export const TRANSITION_CONFIG = { duration: TRANSITION_MS, easing: Easing.out(E
  */
 const FOCUS_DELAY_MS = 200;
 
-interface LayerTransition {
-  /** 0 when hidden, 1 when open. */
+interface LayerTransitionProps {
+  /** Driven from 0 when hidden to 1 when open. */
   progress: SharedValue<number>;
-  /** Attach to the title, which takes the screen reader's focus. */
+  /** The title, which takes the screen reader's focus. */
   titleRef: RefObject<Text | null>;
-  isClosing: boolean;
+  onBack: () => void;
 }
 
-/** Animates the enclosing layer in and out, and moves the screen reader's focus into it and back. */
-export function useLayerTransition(): LayerTransition {
+/**
+ * Animates the enclosing layer in and out, moves the screen reader's focus into it and back, and takes Android's
+ * Back while it is open. It is a component and not a hook, so that closing does not render the layer again.
+ */
+export function LayerTransition({ progress, titleRef, onBack }: LayerTransitionProps): null {
   const { screenReader } = useServices();
   const layerId = useContext(LayerIdContext);
   const isClosing = useStore(useOverlays().state, ({ layers }) =>
     layers.some((layer) => layer.id === layerId && layer.isClosing),
   );
   const [openerRef] = useState(getLastPressedRef);
-  const titleRef = useRef<Text>(null);
-  const progress = useSharedValue(0);
+  useBackButton(onBack, !isClosing);
 
   useEffect(() => {
     progress.set(withTiming(isClosing ? 0 : 1, TRANSITION_CONFIG));
@@ -44,7 +47,7 @@ export function useLayerTransition(): LayerTransition {
       if (focusTarget) screenReader.focus(focusTarget);
     }, FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isClosing, progress, openerRef, screenReader]);
+  }, [isClosing, progress, openerRef, titleRef, screenReader]);
 
-  return { progress, titleRef, isClosing };
+  return null;
 }
