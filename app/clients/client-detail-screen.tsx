@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import type { ScreenProps } from '@/constants/routes';
 import { useAppStore, useFormatter } from '@/hooks/use-app-store';
 import { useClient, useVisitHistory } from '@/hooks/use-client';
+import { useHasDrawnFirstFrame } from '@/hooks/use-has-drawn-first-frame';
 import { useOverlays } from '@/hooks/use-overlays';
 import { useResultReport } from '@/hooks/use-result-report';
 import { deleteClient } from '@/lib/store/client-actions';
@@ -29,6 +30,7 @@ export function ClientDetailScreen({ route }: ScreenProps<'ClientDetail'>): Reac
   const reportResult = useResultReport();
   const client = useClient(clientId);
   const history = useVisitHistory(clientId);
+  const hasDrawnFirstFrame = useHasDrawnFirstFrame();
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -61,8 +63,9 @@ export function ClientDetailScreen({ route }: ScreenProps<'ClientDetail'>): Reac
       {client.phoneNumber ? <PhoneCard phoneNumber={client.phoneNumber} /> : null}
       <PreferenceSections client={client} onEdit={editClient} />
       <MemoSection clientId={clientId} />
-      <UpcomingSection clientId={clientId} />
-      <VisitSection clientId={clientId} history={history} />
+      {/* These start below the fold, so the screen slides in without waiting for them. */}
+      {hasDrawnFirstFrame && <UpcomingSection clientId={clientId} />}
+      {hasDrawnFirstFrame && <VisitSection clientId={clientId} history={history} />}
       <Button
         variant="destructive"
         icon="trash-can-outline"

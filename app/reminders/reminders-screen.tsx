@@ -13,6 +13,9 @@ import { listReminders, type Reminder } from '@/lib/domain/reminders';
 
 import { ReminderRow } from './reminder-row';
 
+/** In points beyond the screen. Below the default, so that opening the screen mounts fewer rows. */
+const DRAW_DISTANCE = 80;
+
 /** A string is the date that heads the reminders after it. */
 type ListItem = string | Reminder;
 
@@ -47,6 +50,7 @@ export function RemindersScreen(): ReactElement {
     <Screen title={t('reminders.title')} hasOwnList>
       <FlashList
         data={items}
+        drawDistance={DRAW_DISTANCE}
         renderItem={renderListItem}
         keyExtractor={(item) => (typeof item === 'string' ? item : getNotificationId(item))}
         getItemType={(item) => typeof item}

@@ -109,7 +109,8 @@ export function createLargeSnapshot(seed: number, today: string, scale = 1): Sna
   }));
 
   const repeatRules = createList(60, (index): RepeatRule => {
-    const startDate = drawPastDate();
+    // The first rule falls on today's weekday, so that today has a shift at every scale and seed.
+    const startDate = index === 0 ? addDays(today, -7 * (3 + drawInteger(250))) : drawPastDate();
     const untilDate = index < ONGOING_RULE_COUNT ? undefined : addDays(startDate, 30 + drawInteger(120));
     return {
       id: drawId(),
