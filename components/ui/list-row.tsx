@@ -101,11 +101,16 @@ interface ChoiceRowProps extends RowContentProps {
   onPress: () => unknown;
 }
 
-/** One of several rows of which exactly one is selected. */
-export function RadioRow({ isSelected, onPress, ...content }: ChoiceRowProps): ReactElement {
+function ChoiceRow({
+  role,
+  isSelected,
+  onPress,
+  children,
+  ...content
+}: ChoiceRowProps & { role: 'radio' | 'switch'; children: ReactNode }): ReactElement {
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-checked={isSelected}
       label={content.title}
       accessibilityHint={content.subtitle}
@@ -113,35 +118,37 @@ export function RadioRow({ isSelected, onPress, ...content }: ChoiceRowProps): R
       className={getRowClassName(content.variant)}
     >
       <RowContent {...content} />
+      {children}
+    </Touchable>
+  );
+}
+
+/** One of several rows of which exactly one is selected. */
+export function RadioRow(props: ChoiceRowProps): ReactElement {
+  const { isSelected } = props;
+  return (
+    <ChoiceRow role="radio" {...props}>
       <Icon
         name={isSelected ? 'check-circle' : 'circle-outline'}
         size={22}
         color={isSelected ? 'primary' : 'muted'}
       />
-    </Touchable>
+    </ChoiceRow>
   );
 }
 
 /** The whole row is the switch, so that its touch area and its label are one. */
-export function SwitchRow({ isSelected, onPress, ...content }: ChoiceRowProps): ReactElement {
+export function SwitchRow(props: ChoiceRowProps): ReactElement {
   return (
-    <Touchable
-      role="switch"
-      aria-checked={isSelected}
-      label={content.title}
-      accessibilityHint={content.subtitle}
-      onPress={onPress}
-      className={getRowClassName(content.variant)}
-    >
-      <RowContent {...content} />
+    <ChoiceRow role="switch" {...props}>
       <View
         className={clsx(
           'h-7 w-12 justify-center rounded-full px-0.5',
-          isSelected ? 'items-end bg-primary' : 'items-start bg-muted',
+          props.isSelected ? 'items-end bg-primary' : 'items-start bg-muted',
         )}
       >
         <View className="h-6 w-6 rounded-full bg-surface" />
       </View>
-    </Touchable>
+    </ChoiceRow>
   );
 }
