@@ -26,6 +26,7 @@ export function createAppConfig(repositoryPath: string): ExpoConfig {
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
+    experiments: { reactCompiler: true },
     icon: getAssetPath('icon'),
     locales: {
       en: { ios: { NSFaceIDUsageDescription: FACE_ID_TEXT.en } },

@@ -91,6 +91,9 @@ module.exports = defineConfig([
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: layerZones }],
+      // React Compiler silently skips a function that has syntax which it does not support.
+      'react-hooks/todo': 'error',
+      'react-hooks/invariant': 'error',
       'no-restricted-globals': ['error', 'crypto', 'Buffer', '__DEV__'],
       'no-restricted-properties': ['error', ...MISSING_ON_HERMES],
       'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],

@@ -25,6 +25,13 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx', DEVICE_TESTS],
+    // The preset's own options, with the React Compiler that the app is built with.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup-native.ts'],
     resolver: 'react-native-worklets/jest/resolver',
     transformIgnorePatterns: [

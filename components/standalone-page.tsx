@@ -10,11 +10,11 @@ interface StandalonePageProps {
 }
 
 /** An opaque page outside the navigator, clear of the system bars and the keyboard. It shows nothing private. */
-export function StandalonePage({ background = <Backdrop />, children }: StandalonePageProps): ReactElement {
+export function StandalonePage({ background, children }: StandalonePageProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
-      {background}
+      {background ?? <Backdrop />}
       <View
         className="w-full max-w-[480px] flex-1 self-center"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}

@@ -14,24 +14,21 @@ interface ClientSearch {
   describeMatch: (client: Client) => string | undefined;
 }
 
-/** Builds the search index in short tasks, so that neither a render nor the first keystroke waits for it. */
-function useSearchIndex(): void {
-  const clients = useAppState((state) => state.dataset.clients);
-  const memos = useAppState((state) => state.dataset.memos);
-  useEffect(() => {
-    const steps = listSearchIndexSteps(clients, memos);
-    let timer = setTimeout(function runSteps() {
-      for (const runStep of steps.splice(0, INDEX_STEPS_PER_TASK)) runStep();
-      if (steps.length > 0) timer = setTimeout(runSteps);
-    });
-    return () => clearTimeout(timer);
-  }, [clients, memos]);
+/** Runs `steps` in short tasks. Returns the function that cancels the remaining ones. */
+function scheduleSteps(steps: (() => void)[]): () => void {
+  let timer = setTimeout(function runSteps() {
+    for (const runStep of steps.splice(0, INDEX_STEPS_PER_TASK)) runStep();
+    if (steps.length > 0) timer = setTimeout(runSteps);
+  });
+  return () => clearTimeout(timer);
 }
 
 export function useClientSearch(clients: readonly Client[], query: string): ClientSearch {
   const { t, formatPrivateText } = useFormatter();
+  const allClients = useAppState((state) => state.dataset.clients);
   const memos = useAppState((state) => state.dataset.memos);
-  useSearchIndex();
+  // The index is built ahead, so that neither a render nor the first keystroke waits for it.
+  useEffect(() => scheduleSteps(listSearchIndexSteps(allClients, memos)), [allClients, memos]);
 
   const terms = useMemo(() => listSearchTerms(query), [query]);
   const matches = useMemo(() => searchClients(clients, memos, terms), [clients, memos, terms]);

@@ -43,7 +43,7 @@ export function useAppointmentForm(original: AppointmentDraft, isNew: boolean): 
 
     const defaults = getTypeDefaults(store.state.getState().dataset, type);
     const times = chosen.startTime || chosen.endTime ? current : defaults;
-    const { venueId = defaults.venueId, reminderMinutes = defaults.reminderMinutes } = chosen;
+    const { venueId, reminderMinutes } = { ...defaults, ...chosen };
     return { startTime: times.startTime, endTime: times.endTime, venueId, reminderMinutes };
   }
 

@@ -29,7 +29,8 @@ function insertDateHeadings(reminders: Reminder[]): ListItem[] {
 function DateHeading({ date }: { date: string }): ReactElement {
   const { t, formatDay } = useFormatter();
   const today = useToday();
-  const relativeTitles = { [today]: t('common.today'), [addDays(today, 1)]: t('reminders.tomorrow') };
+  const tomorrow = addDays(today, 1);
+  const relativeTitles = { [today]: t('common.today'), [tomorrow]: t('reminders.tomorrow') };
   return (
     <View className="pb-2 pt-1">
       <SectionLabel title={relativeTitles[date] ?? formatDay(date)} />

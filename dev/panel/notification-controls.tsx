@@ -1,6 +1,7 @@
-import { type ReactElement, useEffect, useReducer } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { toLocalDateTime } from '@/lib/domain/dates';
+import type { NotificationItem } from '@/lib/services/notifier';
 
 import type { FakeNotifier } from '../fakes/fake-notifier';
 import { PanelButton, PanelChoice, PanelGroup } from './panel-controls';
@@ -8,13 +9,19 @@ import { PanelButton, PanelChoice, PanelGroup } from './panel-controls';
 const POLL_INTERVAL_MS = 500;
 const LISTED_COUNT = 5;
 
+function copyLists(notifier: FakeNotifier): Record<'pendingItems' | 'deliveredItems', NotificationItem[]> {
+  return {
+    pendingItems: [...notifier.pending.values()].sort((a, b) => a.fireAt.getTime() - b.fireAt.getTime()),
+    deliveredItems: [...notifier.delivered],
+  };
+}
+
 export function NotificationControls({ notifier }: { notifier: FakeNotifier }): ReactElement {
-  const [, refreshLists] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const [{ pendingItems, deliveredItems }, setLists] = useState(() => copyLists(notifier));
   useEffect(() => {
-    const timer = setInterval(refreshLists, POLL_INTERVAL_MS);
+    const timer = setInterval(() => setLists(copyLists(notifier)), POLL_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, []);
-  const pendingItems = [...notifier.pending.values()].sort((a, b) => a.fireAt.getTime() - b.fireAt.getTime());
+  }, [notifier]);
 
   return (
     <>
@@ -32,8 +39,8 @@ export function NotificationControls({ notifier }: { notifier: FakeNotifier }): 
           />
         ))}
       </PanelGroup>
-      <PanelGroup title={`Delivered notifications: ${notifier.delivered.length} (press to open)`}>
-        {notifier.delivered.map(({ id, title, body }, index) => (
+      <PanelGroup title={`Delivered notifications: ${deliveredItems.length} (press to open)`}>
+        {deliveredItems.map(({ id, title, body }, index) => (
           <PanelButton key={index} label={`${title}: ${body}`} onPress={() => notifier.tap(id)} />
         ))}
       </PanelGroup>
