@@ -16,7 +16,27 @@ function buildFormatter(overrides: Partial<FormatterOptions> = {}): Formatter {
   });
 }
 
+describe('translation', () => {
+  it('gives each count of one key its own text', () => {
+    const { t } = buildFormatter();
+    expect([1, 2, 1].map((count) => t('calendar.count', { count }))).toEqual([
+      '1 appointment',
+      '2 appointments',
+      '1 appointment',
+    ]);
+  });
+
+  it('gives each interpolated value of one key its own text', () => {
+    const { t } = buildFormatter();
+    expect([1, 2].map((hours) => t('time.hours', { hours }))).toEqual(['1 h', '2 h']);
+  });
+});
+
 describe('dates and times', () => {
+  it('keeps its date functions when discreet mode changes', () => {
+    expect(buildFormatter({ isDiscreet: true }).formatDay).toBe(buildFormatter().formatDay);
+  });
+
   it('orders a date as the region does', () => {
     const formatter = buildFormatter({ deviceLocale: { ...deviceLocale, languageTag: 'en-US' } });
     expect(formatter.formatDay('2027-02-05')).toBe('Fri, Feb 5');

@@ -5,7 +5,7 @@ import type { DeviceLocale } from '@/lib/services/system';
 
 import { createDateFormatter, type DateFormatter } from './date-formatter';
 import { createPrivateFormatter, type PrivateFormatter } from './private-formatter';
-import { getTranslator } from './translate';
+import { TRANSLATORS } from './translate';
 
 export interface FormatterOptions {
   language: Language;
@@ -20,23 +20,29 @@ export interface Formatter extends FormatterOptions, DateFormatter, PrivateForma
   t: TFunction;
 }
 
-export function createFormatter(options: FormatterOptions): Formatter {
-  const { language, deviceLocale, currency, isDiscreet, currentYear } = options;
+const dateFormatters = new Map<string, DateFormatter>();
+
+/** Discreet mode and the currency do not affect dates, so changing them keeps these functions and their caches. */
+function getDateFormatter({ language, deviceLocale, currentYear }: FormatterOptions): DateFormatter {
   const { languageTag, uses24HourClock } = deviceLocale;
-  const t = getTranslator(language);
   // Dates take their words from the app's language and their order from the phone's region.
   const regionSuffix = /-[A-Z]{2}\b/.exec(languageTag)?.[0] ?? '';
-  const dateFormatter = createDateFormatter({
-    t,
-    localeTag: language + regionSuffix,
-    uses24HourClock,
-    currentYear,
-  });
+  const options = { localeTag: language + regionSuffix, uses24HourClock, currentYear };
+  const cacheKey = JSON.stringify(options);
+  const dateFormatter =
+    dateFormatters.get(cacheKey) ?? createDateFormatter({ ...options, t: TRANSLATORS[language] });
+  dateFormatters.set(cacheKey, dateFormatter);
+  return dateFormatter;
+}
+
+export function createFormatter(options: FormatterOptions): Formatter {
+  const { language, deviceLocale, currency, isDiscreet } = options;
+  const dateFormatter = getDateFormatter(options);
   const privateFormatter = createPrivateFormatter({
     isDiscreet,
-    localeTag: languageTag,
+    localeTag: deviceLocale.languageTag,
     currency,
     dateFormatter,
   });
-  return { ...options, ...dateFormatter, ...privateFormatter, t };
+  return { ...options, ...dateFormatter, ...privateFormatter, t: TRANSLATORS[language] };
 }

@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 
-import { createInstance, type ParseKeys, type TFunction } from 'i18next';
+import { createInstance, type ParseKeys, type TFunction, type TOptions } from 'i18next';
 
 import type { Language } from '@/constants/appearance';
 import en from '@/constants/locales/en.json';
@@ -29,9 +29,26 @@ export function getLanguage(preference: Settings['language'], deviceLanguageTag:
   return deviceLanguageTag.split('-')[0] === 'ja' ? 'ja' : 'en';
 }
 
-export function getTranslator(language: Language): TFunction {
-  return i18n.getFixedT(language);
+/**
+ * i18next resolves namespaces, languages and plural forms on every call, so the results are cached. Options other
+ * than a count can hold the user's text, which has no bound and must not outlive its record.
+ */
+function createTranslator(language: Language): TFunction {
+  const translate = i18n.getFixedT(language);
+  const texts = new Map<string, string>();
+  return ((key: ParseKeys, options: TOptions = {}) => {
+    if (Object.keys(options).some((name) => name !== 'count')) return translate(key, options);
+    const cacheKey = `${key}/${options.count}`;
+    const text = texts.get(cacheKey) ?? translate(key, options);
+    texts.set(cacheKey, text);
+    return text;
+  }) as TFunction;
 }
+
+export const TRANSLATORS: Record<Language, TFunction> = {
+  en: createTranslator('en'),
+  ja: createTranslator('ja'),
+};
 
 /** Translates the message of a schema issue, which is a locale key optionally followed by `:count`. */
 export function translateIssue(t: TFunction, message: string): string {
