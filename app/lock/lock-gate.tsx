@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Backdrop } from '@/components/ui/brand';
+import { useAppState } from '@/hooks/use-app-store';
 import { IsBackSuspendedContext } from '@/hooks/use-back-button';
-import { useHasDrawnFirstFrame } from '@/hooks/use-has-drawn-first-frame';
 import { useIsLocked, useLockState } from '@/hooks/use-lock';
+import { selectHasLoaded } from '@/lib/store/app-state';
 import { selectIsContentVisible } from '@/lib/store/lock-state';
 
 import { LockScreen } from './lock-screen';
@@ -17,8 +18,8 @@ const HIDDEN_STYLE: ViewStyle = { flex: 1, opacity: 0, pointerEvents: 'none' };
 export function LockGate({ children }: { children: ReactNode }): ReactElement {
   const isLocked = useIsLocked();
   const isContentVisible = useLockState(selectIsContentVisible);
-  // At launch the lock screen is drawn first, and the content renders while the user types.
-  const hasDrawnFirstFrame = useHasDrawnFirstFrame();
+  // At launch the lock screen is drawn first, and the content renders at low priority while the user types.
+  const hasLoaded = useDeferredValue(useAppState(selectHasLoaded), false);
   return (
     <>
       <View
@@ -27,7 +28,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
         style={isContentVisible ? VISIBLE_STYLE : HIDDEN_STYLE}
       >
         <IsBackSuspendedContext value={isLocked}>
-          {(hasDrawnFirstFrame || !isLocked) && children}
+          {(hasLoaded || !isLocked) && children}
         </IsBackSuspendedContext>
       </View>
       {!isContentVisible && (

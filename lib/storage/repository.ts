@@ -21,13 +21,15 @@ const MAX_VALUE_BYTE_COUNT = 1_900_000;
 const COMMIT_ID_LENGTH = 8;
 
 const preferencesSchema = z.object({ settings: settingsSchema, device: deviceStateSchema });
+export type Preferences = z.infer<typeof preferencesSchema>;
 
 /** Stores a dataset copy-on-write. Calls must not overlap. */
 export interface Repository {
-  /** Resolves null on a fresh install. Rejects when any part of the stored data cannot be read. */
-  load(): Promise<Dataset | null>;
-  /** Returns the settings and device state that the last `load` read, if valid, even when a shard then failed. */
-  getLoadedPreferences(): Pick<Dataset, 'settings' | 'device'> | undefined;
+  /**
+   * Resolves null on a fresh install. Rejects when any part of the stored data cannot be read.
+   * `onPreferences` receives the settings and device state, if they are valid, before any record is read.
+   */
+  load(onPreferences?: (preferences: Preferences) => void): Promise<Dataset | null>;
   /** Stores all of `dataset` or none of it, writing only the shards that differ from the stored ones. */
   save(dataset: Dataset): Promise<void>;
   /** Deletes the shards that the last successful `save` made obsolete or that an interrupted one left. */
@@ -49,14 +51,13 @@ function serializeShard(key: string, records: readonly unknown[]): [string, stri
 
 export function createRepository(storage: KeyValueStorage, random: Random): Repository {
   let stored: { dataset: Dataset; manifest: Manifest } | undefined;
-  let loadedManifest: Manifest | undefined;
 
-  async function load(): Promise<Dataset | null> {
+  async function load(onPreferences?: (preferences: Preferences) => void): Promise<Dataset | null> {
     stored = undefined;
-    loadedManifest = undefined;
     const manifest = await readManifest(storage);
     if (!manifest) return null;
-    loadedManifest = manifest;
+    const preferences = preferencesSchema.safeParse(manifest).data;
+    if (preferences) onPreferences?.(preferences);
     const dataset = await readDataset(storage, manifest);
     // The shards of an older schema cannot be reused, so the next save writes all of them.
     if (manifest.schemaVersion === SCHEMA_VERSION) stored = { dataset, manifest };
@@ -111,11 +112,5 @@ export function createRepository(storage: KeyValueStorage, random: Random): Repo
     stored = undefined;
   }
 
-  return {
-    load,
-    getLoadedPreferences: () => preferencesSchema.safeParse(loadedManifest).data,
-    save,
-    removeUnusedShards,
-    clear,
-  };
+  return { load, save, removeUnusedShards, clear };
 }

@@ -5,9 +5,10 @@ import { getRemainingLockoutSeconds, NO_ATTEMPTS } from '@/lib/domain/lockout';
 import { MIN_PASSCODE_LENGTH } from '@/lib/domain/passcode';
 import type { BiometricResult } from '@/lib/services/biometrics';
 
+import { selectHasLoaded, selectHasLoadedPreferences } from './app-state';
 import type { AppStore, WriteResult } from './app-store';
 import { disableBiometrics } from './biometric-actions';
-import { clearDeviceData, needsOnboarding, waitUntilLoaded } from './installation';
+import { clearDeviceData, needsOnboarding, waitForState } from './installation';
 import type { LockState } from './lock-state';
 import { startLockTimeout } from './lock-timeout';
 import { createPasscodeChecker, type PasscodeResult } from './passcode-checker';
@@ -16,7 +17,7 @@ import { createTaskQueue } from './task-queue';
 /** The only owner of the lock state. */
 export interface AppLock {
   state: StoreApi<LockState>;
-  /** Leaves `starting` once the store has loaded, and follows the life cycle. Returns the function that stops it. */
+  /** Leaves `starting` once the preferences have loaded, and follows the life cycle. Returns the function that stops it. */
   start(): () => void;
   /** Reads storage again while the status is `unavailable`. */
   retryLoad(): Promise<void>;
@@ -48,6 +49,11 @@ export function createAppLock(store: AppStore): AppLock {
     if (state.getState().status === expectedStatus) state.setState({ status: 'unlocked' });
   }
 
+  async function unlockWhenLoaded(): Promise<void> {
+    await waitForState(store, selectHasLoaded);
+    unlockFrom('locked');
+  }
+
   function updateBiometricKind(): Promise<void> {
     return biometrics.getKind().then((biometricKind) => state.setState({ biometricKind }), errorLog.record);
   }
@@ -60,11 +66,12 @@ export function createAppLock(store: AppStore): AppLock {
   async function loadStatus(): Promise<void> {
     const { status } = state.getState();
     if (status !== 'starting' && status !== 'unavailable') return;
-    const [appState, passcodeStatus] = await Promise.all([
-      waitUntilLoaded(store),
-      checker.load(),
-      updateBiometricKind(),
-    ]);
+    const [passcodeStatus] = await Promise.all([checker.load(), updateBiometricKind()]);
+    // With a passcode the records load behind the lock screen. Without one they decide which screen shows.
+    const appState = await waitForState(
+      store,
+      passcodeStatus === 'present' ? selectHasLoadedPreferences : selectHasLoaded,
+    );
     if (needsOnboarding(appState, passcodeStatus === 'absent')) await beginOnboarding();
     else state.setState({ status: passcodeStatus === 'present' ? 'locked' : 'unavailable' });
   }
@@ -91,7 +98,7 @@ export function createAppLock(store: AppStore): AppLock {
 
   async function unlockWithPasscode(passcode: string): Promise<PasscodeResult> {
     const result = await checker.verify(passcode);
-    if (result === 'correct') unlockFrom('locked');
+    if (result === 'correct') await unlockWhenLoaded();
     return result;
   }
 
@@ -104,7 +111,7 @@ export function createAppLock(store: AppStore): AppLock {
     const result = await biometrics.authenticate(prompt).finally(() => (isPrompting = false));
     if (result === 'invalidated') await disableBiometrics(store);
     if (result === 'success') {
-      unlockFrom('locked');
+      await unlockWhenLoaded();
       await enqueue(checker.resetAttempts);
     }
     return result;

@@ -7,7 +7,7 @@ import { hasPremium } from '@/lib/domain/entitlement';
 import { findExceededLimit, type FreeLimit } from '@/lib/domain/free-limits';
 import { createUndoChange, isUserEdit } from '@/lib/domain/undo';
 import type { Services } from '@/lib/services/services';
-import { createRepository } from '@/lib/storage/repository';
+import { createRepository, type Preferences } from '@/lib/storage/repository';
 
 import { type AppState, selectHasUnreadData } from './app-state';
 import { createTaskQueue } from './task-queue';
@@ -47,7 +47,7 @@ export function createAppStore(services: Services): AppStore {
     createDataset({ settings: createDefaultSettings(localization.getLocale().currency) });
 
   const state = createStore<AppState>(() => ({
-    loadStatus: 'loading',
+    loadStatus: 'loadingPreferences',
     dataset: createEmptyDataset(),
     isDiscreet: false,
     now: clock.getNow(),
@@ -87,7 +87,7 @@ export function createAppStore(services: Services): AppStore {
     });
   }
 
-  function publishLoaded(loadStatus: 'ready' | 'failed', dataset: Dataset): void {
+  function publishLoaded(loadStatus: AppState['loadStatus'], dataset: Dataset): void {
     state.setState({
       loadStatus,
       dataset,
@@ -96,15 +96,22 @@ export function createAppStore(services: Services): AppStore {
   }
 
   async function loadDataset(): Promise<void> {
+    let preferences: Preferences = state.getState().dataset;
+    function publishPreferences(loadStatus: AppState['loadStatus']): void {
+      publishLoaded(loadStatus, createDataset({ settings: preferences.settings }, preferences.device));
+    }
+
     try {
-      const dataset = await repository.load();
+      const dataset = await repository.load((storedPreferences) => {
+        preferences = storedPreferences;
+        if (state.getState().loadStatus === 'loadingPreferences') publishPreferences('loadingRecords');
+      });
       if (dataset) publishLoaded('ready', dataset);
       else state.setState({ loadStatus: 'new' });
     } catch (error) {
       errorLog.record(error);
       // A restore keeps discreet mode, biometrics and the entitlement, so they must outlive an unreadable shard.
-      const { settings, device } = repository.getLoadedPreferences() ?? state.getState().dataset;
-      publishLoaded('failed', createDataset({ settings }, device));
+      publishPreferences('failed');
     }
   }
 

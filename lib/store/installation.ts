@@ -6,15 +6,19 @@ import { SECURE_KEYS } from '@/lib/services/storage';
 import type { AppState } from './app-state';
 import type { AppStore } from './app-store';
 
-export function waitUntilLoaded({ state }: AppStore): Promise<AppState> {
+/** Resolves the first state that satisfies `predicate`, which may be the current one. */
+export function waitForState(
+  { state }: AppStore,
+  predicate: (state: AppState) => boolean,
+): Promise<AppState> {
   return new Promise((resolve) => {
-    function resolveIfLoaded(appState: AppState): void {
-      if (appState.loadStatus === 'loading') return;
+    function resolveIfSatisfied(appState: AppState): void {
+      if (!predicate(appState)) return;
       unsubscribe();
       resolve(appState);
     }
-    const unsubscribe = state.subscribe(resolveIfLoaded);
-    resolveIfLoaded(state.getState());
+    const unsubscribe = state.subscribe(resolveIfSatisfied);
+    resolveIfSatisfied(state.getState());
   });
 }
 

@@ -5,7 +5,7 @@ import { listReminders } from '@/lib/domain/reminders';
 import { formatNotification } from '@/lib/format/reminder-text';
 import type { NotificationItem } from '@/lib/services/notifier';
 
-import { type AppState, selectHasUnreadData } from './app-state';
+import { type AppState, selectHasLoaded, selectHasUnreadData } from './app-state';
 import type { AppStore } from './app-store';
 import { getFormatter } from './formatter';
 import { createPendingNotifications } from './pending-notifications';
@@ -26,7 +26,7 @@ function hasInputChanged(current: AppState, previous: AppState): boolean {
 
 /** Tells whether a delivered notification may now show too much. Deletion and import change the client count. */
 function requiresDismissal(current: AppState, previous: AppState): boolean {
-  if (previous.loadStatus === 'loading') return false;
+  if (!selectHasLoaded(previous)) return false;
   const isDetailed = ({ dataset }: AppState): boolean => dataset.settings.notificationStyle === 'detailed';
   return (
     (current.isDiscreet && !previous.isDiscreet) ||

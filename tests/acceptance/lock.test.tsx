@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '@/dev/fakes/fake-services';
+import { isShardKey } from '@/lib/storage/manifest';
 
 import { buildAppointment, buildClient, type DatasetOverrides } from '../support/builders';
+import { createDeferred } from '../support/deferred';
 import {
   createOnboardedServices,
   enterPasscode,
@@ -27,6 +29,60 @@ async function launchLocked(
 function queryCalendarHeading(): ReturnType<typeof screen.queryByRole> {
   return screen.queryByRole('heading', { name: 'Calendar' });
 }
+
+describe('launch with slow storage', () => {
+  /** Stops the launch at the read of the records, until the returned function is called. */
+  async function launchBeforeRecords(overrides?: DatasetOverrides): Promise<() => Promise<void>> {
+    const recordsRead = createDeferred();
+    await launchLocked({ clients: [buildClient({ name: 'Aiko' })], ...overrides }, ({ keyValueStorage }) => {
+      const { readValues } = keyValueStorage;
+      keyValueStorage.readValues = async (keys) => {
+        if (keys.some(isShardKey)) await recordsRead.promise;
+        return readValues(keys);
+      };
+    });
+    return () => act(async () => recordsRead.resolve());
+  }
+
+  it('shows the lock screen in the stored language before the records are read', async () => {
+    await launchBeforeRecords({ settings: { language: 'ja' } });
+
+    expect(screen.getByRole('heading', { name: 'パスコードを入力' })).toBeVisible();
+  });
+
+  it('shows no empty calendar after a correct passcode', async () => {
+    await launchBeforeRecords();
+
+    await enterPasscode('1234');
+
+    expect(queryCalendarHeading()).toBeNull();
+  });
+
+  it('shows no empty calendar after biometrics succeed', async () => {
+    await launchBeforeRecords(WITH_BIOMETRICS);
+
+    expect(queryCalendarHeading()).toBeNull();
+  });
+
+  it('opens with the records when they arrive after the passcode', async () => {
+    const finishRead = await launchBeforeRecords();
+    await enterPasscode('1234');
+
+    await finishRead();
+    await pressControl('Clients');
+
+    expect(screen.getByText('Aiko')).toBeVisible();
+  });
+
+  it('stays locked when the records arrive after a wrong passcode', async () => {
+    const finishRead = await launchBeforeRecords();
+    await enterPasscode('0000');
+
+    await finishRead();
+
+    expect(queryCalendarHeading()).toBeNull();
+  });
+});
 
 describe('passcode', () => {
   it('says how many tries remain after a wrong passcode', async () => {
