@@ -2,7 +2,7 @@ import { listRecords } from '@/lib/domain/collection';
 import { createDataset, type Dataset } from '@/lib/domain/dataset';
 import type { KeyValueStorage } from '@/lib/services/storage';
 
-import { getShardKey, isShardKey, listShardKeys, type Manifest, MANIFEST_KEY } from './manifest';
+import { getShardKey, isShardKey, type Manifest, MANIFEST_KEY } from './manifest';
 import { migrateSnapshot, SCHEMA_VERSION } from './migrations';
 
 /** Resolves null on a fresh install. Rejects when shards exist without a manifest. */
@@ -22,20 +22,23 @@ function parseShard(key: string, text: string | null | undefined): unknown[] {
   return records;
 }
 
+async function readShards(
+  storage: KeyValueStorage,
+  name: string,
+  commitIds: (string | null)[],
+): Promise<unknown[][]> {
+  const keys = commitIds.map((commitId, index) => commitId && getShardKey(name, index, commitId));
+  const storedKeys = keys.filter((key) => key !== null);
+  const values = storedKeys.length > 0 ? await storage.readValues(storedKeys) : [];
+  return keys.map((key) => (key === null ? [] : parseShard(key, values[storedKeys.indexOf(key)])));
+}
+
 /** Records are validated when they are written, so reading only parses them. */
 export async function readDataset(storage: KeyValueStorage, manifest: Manifest): Promise<Dataset> {
-  const keys = listShardKeys(manifest);
-  const values = await storage.readValues(keys);
-  const valuesByKey = new Map(keys.map((key, index) => [key, values[index]]));
-
-  const collections = Object.entries(manifest.commitIds).map(([name, commitIds]) => {
-    const shards = commitIds.map((commitId, index) => {
-      if (commitId === null) return [];
-      const key = getShardKey(name, index, commitId);
-      return parseShard(key, valuesByKey.get(key));
-    });
-    return [name, shards] as const;
-  });
+  const collections: [name: string, shards: unknown[][]][] = [];
+  // One collection at a time, so that the lock screen takes input between them.
+  for (const [name, commitIds] of Object.entries(manifest.commitIds))
+    collections.push([name, await readShards(storage, name, commitIds)]);
 
   const { schemaVersion, settings, device } = manifest;
   if (schemaVersion === SCHEMA_VERSION)
