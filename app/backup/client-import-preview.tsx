@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { LIST_CONTENT_STYLE, Screen } from '@/components/screen';
 import { Button } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chip';
+import { List } from '@/components/ui/list';
 import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
@@ -113,11 +113,10 @@ export function ClientImportPreview({ file, onChangeFile }: ClientImportPreviewP
         )
       }
     >
-      <FlashList
+      <List
         data={rows}
         renderItem={renderRow}
         contentContainerStyle={LIST_CONTENT_STYLE}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View className="gap-3 pb-2">
             <FileCard icon="file-delimited-outline" name={file.name} onChange={onChangeFile} />

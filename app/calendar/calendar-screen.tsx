@@ -1,9 +1,9 @@
 import { type RouteProp, useNavigation, useRoute, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 
 import { LIST_CONTENT_STYLE, Screen } from '@/components/screen';
 import { IconButton } from '@/components/ui/icon-button';
+import { List, type ListRef } from '@/components/ui/list';
 import type { TabParams } from '@/constants/routes';
 import { useFormatter, useToday } from '@/hooks/use-app-store';
 import { useOverlays } from '@/hooks/use-overlays';
@@ -16,8 +16,6 @@ import { EmptyDay } from './empty-day';
 import { useAgenda } from './use-agenda';
 
 const NO_ITEMS: AgendaItem[] = [];
-/** Another day is another list, so the scroll position must not follow a row. */
-const POSITION_MAINTENANCE = { disabled: true };
 
 function renderItem({ item: { occurrence, isContinuation } }: { item: AgendaItem }): ReactElement {
   const Row = isContinuation ? ContinuationRow : AppointmentRow;
@@ -39,7 +37,7 @@ export function CalendarScreen(): ReactElement {
   const { params } = useRoute<RouteProp<TabParams, 'Calendar'>>();
   const { openSheet } = useOverlays();
   const today = useToday();
-  const listRef = useRef<FlashListRef<AgendaItem>>(null);
+  const listRef = useRef<ListRef<AgendaItem>>(null);
   useScrollToTop(listRef);
 
   // Without a date the selection follows today. New route parameters replace the user's selection.
@@ -71,13 +69,12 @@ export function CalendarScreen(): ReactElement {
 
   return (
     <Screen isTab hasOwnList title={t('tabs.Calendar')} actions={actions}>
-      <FlashList
+      <List
         ref={listRef}
         data={items}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
-        maintainVisibleContentPosition={POSITION_MAINTENANCE}
         contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={
           <CalendarHeader

@@ -1,11 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactElement, useDeferredValue, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { LIST_CONTENT_STYLE } from '@/components/screen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { List, type ListRef } from '@/components/ui/list';
 import { SectionLabel } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-app-store';
@@ -14,9 +14,6 @@ import { groupEntriesByDay } from '@/lib/domain/earnings';
 import type { EarningEntry } from '@/lib/domain/records';
 
 import { EntryRow } from './entry-row';
-
-/** In points beyond the screen. Below the default, because a month switch renders every drawn row again. */
-const DRAW_DISTANCE = 100;
 
 type ListItem =
   | { type: 'day'; date: string; total: number }
@@ -80,21 +77,18 @@ interface EntryListProps {
 
 /** A month's entries by day, newest first. */
 export function EntryList({ entries, header }: EntryListProps): ReactElement {
-  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const listRef = useRef<ListRef<ListItem>>(null);
   // The header answers a month switch at once. The rows follow, and a further switch interrupts their render.
   const deferredEntries = useDeferredValue(entries);
   const items = useMemo(() => createListItems(deferredEntries), [deferredEntries]);
   useScrollToTop(listRef);
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={items}
-      drawDistance={DRAW_DISTANCE}
       renderItem={renderItem}
       keyExtractor={(item) => (item.type === 'day' ? item.date : item.entry.id)}
       getItemType={(item) => item.type}
-      // Anchoring the old first row would scroll a new entry, and the total, out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListEmptyComponent={EmptyMonth}
       contentContainerStyle={LIST_CONTENT_STYLE}

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import { Sheet } from '@/components/overlays/sheet';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
 import type { SheetParams } from '@/constants/routes';
 import { useAppStore, useFormatter } from '@/hooks/use-app-store';
@@ -79,7 +79,7 @@ export function PendingCommissionsSheet(period: SheetParams['PendingCommissions'
       {/* Also keeps the first row's button clear of the toast's Undo. */}
       <PayoutTotals analytics={analytics} />
       <Divider />
-      <FlashList
+      <List
         data={pendingEntries}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <PendingRow entry={item} onMarkPaid={() => markPaid([item])} />}

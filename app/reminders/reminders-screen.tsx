@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { NotificationPermissionNotice } from '@/components/notification-permission-notice';
 import { LIST_CONTENT_STYLE, Screen } from '@/components/screen';
 import { EmptyState } from '@/components/ui/empty-state';
+import { List } from '@/components/ui/list';
 import { SectionLabel } from '@/components/ui/section';
 import { useAppState, useFormatter, useToday } from '@/hooks/use-app-store';
 import { addDays, getDatePart } from '@/lib/domain/dates';
@@ -12,9 +12,6 @@ import { getNotificationId } from '@/lib/domain/notification-plan';
 import { listReminders, type Reminder } from '@/lib/domain/reminders';
 
 import { ReminderRow } from './reminder-row';
-
-/** In points beyond the screen. Below the default, so that opening the screen mounts fewer rows. */
-const DRAW_DISTANCE = 80;
 
 /** A string is the date that heads the reminders after it. */
 type ListItem = string | Reminder;
@@ -49,9 +46,8 @@ export function RemindersScreen(): ReactElement {
   const items = useMemo(() => insertDateHeadings(listReminders(dataset, now)), [dataset, now]);
   return (
     <Screen title={t('reminders.title')} hasOwnList>
-      <FlashList
+      <List
         data={items}
-        drawDistance={DRAW_DISTANCE}
         renderItem={renderListItem}
         keyExtractor={(item) => (typeof item === 'string' ? item : getNotificationId(item))}
         getItemType={(item) => typeof item}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 
 import { Sheet } from '@/components/overlays/sheet';
 import { Divider } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { List } from '@/components/ui/list';
 import { RadioRow } from '@/components/ui/list-row';
 import { SearchField } from '@/components/ui/search-field';
 import { useAppStore, useFormatter } from '@/hooks/use-app-store';
@@ -38,7 +38,7 @@ export function CurrencySheet(): ReactElement {
   return (
     <Sheet isFullHeight title={t('currency.title')}>
       <SearchField placeholder={t('currency.search')} query={query} onChangeQuery={setQuery} />
-      <FlashList
+      <List
         data={currencies}
         keyExtractor={({ code }) => code}
         renderItem={({ item: { code, name } }) => (
@@ -52,7 +52,6 @@ export function CurrencySheet(): ReactElement {
         )}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={<EmptyState icon="magnify" message={t('currency.noMatch')} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />
