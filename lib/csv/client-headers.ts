@@ -43,6 +43,11 @@ function findField(cell: string): ClientField | undefined {
   return field === 'name' && isReading ? 'phoneticName' : field;
 }
 
+/** Tells whether `cell` is a name header that no client could be called, unlike `Guest` or `お客様`. */
+export function isExplicitNameHeader(cell: string): boolean {
+  return /name|名|なまえ/i.test(cell) && findField(cell) === 'name';
+}
+
 /** Returns undefined when `cells` has no name column. Of two columns for one field, the first is used. */
 export function matchHeader(cells: string[]): ColumnIndexes | undefined {
   const indexes: ColumnIndexes = {};

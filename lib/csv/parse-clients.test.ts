@@ -146,3 +146,14 @@ it.each([101, 1_000_000])('reports a list of %d items as too long', (itemCount) 
     { rowNumber: 2, name: 'Mia', code: 'tooLong', field: 'drinks', issue: 'validation.tooMany:100' },
   ]);
 });
+
+it.each([
+  ['Customer', 'Name'],
+  ['顧客', 'お名前'],
+])('does not import the header of a single column below the title %s', (title, header) => {
+  expect(parseLines(title, header, 'Aiko').clients.map(({ name }) => name)).toEqual(['Aiko']);
+});
+
+it('imports a client called Guest from a single column', () => {
+  expect(parseLines('Name', 'Guest', 'Aiko').clients.map(({ name }) => name)).toEqual(['Guest', 'Aiko']);
+});

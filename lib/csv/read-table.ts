@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { MAX_CSV_ROW_COUNT } from '@/constants/csv';
 
-import { type ColumnIndexes, matchHeader } from './client-headers';
+import { type ColumnIndexes, isExplicitNameHeader, matchHeader } from './client-headers';
 
 const DELIMITERS = [',', ';', '\t'];
 /** The header must be among this many first rows that are not empty. */
@@ -61,6 +61,13 @@ function findHeader(text: string): Header | undefined {
   return candidates.sort((first, second) => countFields(second) - countFields(first)).at(0);
 }
 
+/** With one column, a title such as `Customer` is taken for the header, and the `Name` below it repeats it. */
+function isRepeatedHeader({ cells }: Row, header: Header): boolean {
+  if (header.cells.every((cell, index) => cell === (cells[index] ?? ''))) return true;
+  const [firstCell, ...otherCells] = cells.filter((cell) => cell !== '');
+  return otherCells.length === 0 && isExplicitNameHeader(firstCell);
+}
+
 export function readClientTable(
   text: string,
 ): { ok: true; header: Header; rows: Row[] } | { ok: false; error: TableError } {
@@ -79,7 +86,5 @@ export function readClientTable(
   const brokenRow = [header, ...rows].find((row) => row.hasQuoteError);
   if (brokenRow) return { ok: false, error: { code: 'unclosedQuote', rowNumber: brokenRow.rowNumber } };
 
-  const isRepeatedHeader = ({ cells }: Row): boolean =>
-    header.cells.every((cell, index) => cell === (cells[index] ?? ''));
-  return { ok: true, header, rows: rows.filter((row) => !isRepeatedHeader(row)) };
+  return { ok: true, header, rows: rows.filter((row) => !isRepeatedHeader(row, header)) };
 }
