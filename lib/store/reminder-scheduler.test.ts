@@ -216,6 +216,7 @@ describe('delivered notifications', () => {
     ['the switch to generic text', [patchSettings({ notificationStyle: 'generic' })], 0],
     ['a client deletion', [removeRecord('clients', 'client-1')], 0],
     ['a client import', buildClients(3).map((client) => putRecord('clients', client)), 0],
+    ['one new client', [putRecord('clients', { ...CLIENT, id: 'client-2' })], 1],
     ['an appointment edit', [putRecord('appointments', TOMORROW)], 1],
   ])('are dismissed or kept after %s', async (_description, change, expectedCount) => {
     const { store, services } = await launchScheduler(records);

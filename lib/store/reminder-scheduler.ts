@@ -24,14 +24,16 @@ function hasInputChanged(current: AppState, previous: AppState): boolean {
   );
 }
 
-/** Tells whether a delivered notification may now show too much. Deletion and import change the client count. */
+/** Tells whether a delivered notification may now show too much, or clients were deleted or imported. */
 function requiresDismissal(current: AppState, previous: AppState): boolean {
   if (!selectHasLoaded(previous)) return false;
   const isDetailed = ({ dataset }: AppState): boolean => dataset.settings.notificationStyle === 'detailed';
+  const addedClientCount = countRecords(current.dataset.clients) - countRecords(previous.dataset.clients);
   return (
     (current.isDiscreet && !previous.isDiscreet) ||
     (isDetailed(previous) && !isDetailed(current)) ||
-    countRecords(current.dataset.clients) !== countRecords(previous.dataset.clients)
+    addedClientCount < 0 ||
+    addedClientCount > 1
   );
 }
 
