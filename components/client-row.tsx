@@ -35,6 +35,11 @@ export const ClientRow = memo(function ClientRow({
   const birthdayLabel = countdown && t('clients.birthday.description', { when: countdown });
   const isChoice = isSelected !== undefined;
   const choiceIcon = isSelected ? 'check-circle' : 'circle-outline';
+  const nameText = (
+    <Text variant="rowTitle" numberOfLines={1} className="shrink">
+      {name}
+    </Text>
+  );
   return (
     <Touchable
       role={isChoice ? 'radio' : 'button'}
@@ -45,12 +50,14 @@ export const ClientRow = memo(function ClientRow({
     >
       <ClientAvatar name={client.name} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center justify-between gap-2">
-          <Text variant="rowTitle" numberOfLines={1} className="shrink">
-            {name}
-          </Text>
-          {countdown ? <BirthdayBadge client={client} /> : null}
-        </View>
+        {countdown ? (
+          <View className="flex-row items-center justify-between gap-2">
+            {nameText}
+            <BirthdayBadge client={client} />
+          </View>
+        ) : (
+          nameText
+        )}
         {subtitle ? (
           <Text variant="detail" color={subtitleColor} numberOfLines={1}>
             {subtitle}
