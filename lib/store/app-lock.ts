@@ -49,9 +49,15 @@ export function createAppLock(store: AppStore): AppLock {
     if (state.getState().status === expectedStatus) state.setState({ status: 'unlocked' });
   }
 
+  /** Leaving the app cancels the unlock, because iOS can suspend the load and finish it hours later. */
   async function unlockWhenLoaded(): Promise<void> {
+    let hasLeft = false;
+    const unsubscribe = lifecycle.subscribe(
+      (lifecycleState) => (hasLeft ||= lifecycleState === 'background'),
+    );
     await waitForState(store, selectHasLoaded);
-    unlockFrom('locked');
+    unsubscribe();
+    if (!hasLeft) unlockFrom('locked');
   }
 
   function updateBiometricKind(): Promise<void> {
@@ -63,7 +69,7 @@ export function createAppLock(store: AppStore): AppLock {
     return clearDeviceData(store.services);
   }
 
-  async function loadStatus(): Promise<void> {
+  async function loadLockStatus(): Promise<void> {
     const { status } = state.getState();
     if (status !== 'starting' && status !== 'unavailable') return;
     const [passcodeStatus] = await Promise.all([checker.load(), updateBiometricKind()]);
@@ -78,7 +84,7 @@ export function createAppLock(store: AppStore): AppLock {
 
   async function retryLoad(): Promise<void> {
     if (store.state.getState().loadStatus === 'failed') await store.load();
-    await enqueue(loadStatus);
+    await enqueue(loadLockStatus);
   }
 
   function start(): () => void {
@@ -87,9 +93,9 @@ export function createAppLock(store: AppStore): AppLock {
       if (lifecycleState !== 'active') return;
       void updateBiometricKind();
       // iOS can launch the app while the phone, and so the Keychain, is still locked.
-      void enqueue(loadStatus);
+      void enqueue(loadLockStatus);
     });
-    void enqueue(loadStatus);
+    void enqueue(loadLockStatus);
     return () => {
       stopTimeout();
       unsubscribe();
