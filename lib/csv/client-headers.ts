@@ -45,7 +45,9 @@ function findField(cell: string): ClientField | undefined {
 
 /** Tells whether `cell` is a name header that no client could be called, unlike `Guest` or `お客様`. */
 export function isExplicitNameHeader(cell: string): boolean {
-  return /name|名|なまえ/i.test(cell) && findField(cell) === 'name';
+  if (cell.length > MAX_HEADER_LENGTH) return false;
+  const header = normalizeHeader(cell.normalize('NFKC'));
+  return FIELDS_BY_HEADER.get(header) === 'name' && /name|名|なまえ/.test(header);
 }
 
 /** Returns undefined when `cells` has no name column. Of two columns for one field, the first is used. */

@@ -154,6 +154,9 @@ it.each([
   expect(parseLines(title, header, 'Aiko').clients.map(({ name }) => name)).toEqual(['Aiko']);
 });
 
-it('imports a client called Guest from a single column', () => {
-  expect(parseLines('Name', 'Guest', 'Aiko').clients.map(({ name }) => name)).toEqual(['Guest', 'Aiko']);
-});
+it.each(['Guest', 'Guest (no name)', 'お客様(名古屋)'])(
+  'imports a client called %s from a single column',
+  (name) => {
+    expect(parseLines('Name', name, 'Aiko').clients.map((client) => client.name)).toEqual([name, 'Aiko']);
+  },
+);

@@ -61,11 +61,10 @@ function findHeader(text: string): Header | undefined {
   return candidates.sort((first, second) => countFields(second) - countFields(first)).at(0);
 }
 
-/** With one column, a title such as `Customer` is taken for the header, and the `Name` below it repeats it. */
 function isRepeatedHeader({ cells }: Row, header: Header): boolean {
   if (header.cells.every((cell, index) => cell === (cells[index] ?? ''))) return true;
-  const [firstCell, ...otherCells] = cells.filter((cell) => cell !== '');
-  return otherCells.length === 0 && isExplicitNameHeader(firstCell);
+  // With one column, a title such as `Customer` is taken for the header, and the real one follows it.
+  return Object.keys(header.columnIndexes).length === 1 && isExplicitNameHeader(cells.join(''));
 }
 
 export function readClientTable(
