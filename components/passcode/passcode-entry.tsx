@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -41,7 +41,6 @@ export function PasscodeEntry({
   const { haptics } = useServices();
   const isShort = useIsShortWindow();
   const [digits, setDigits] = useState('');
-  const [isSubmitting, setIsSubmitting] = useState(false);
   const [rejectionCount, setRejectionCount] = useState(0);
   const [enteredTitle, setEnteredTitle] = useState(title);
   // Digits belong to the question that they answer.
@@ -51,10 +50,17 @@ export function PasscodeEntry({
   }
   useAnnouncement(error ?? title);
 
+  // The key handlers read these and not the state, so that a digit renders the dots and leaves the keypad alone.
+  const digitsRef = useRef(digits);
+  const isSubmittingRef = useRef(false);
+  useLayoutEffect(() => {
+    digitsRef.current = digits;
+  }, [digits]);
+
   async function submitPasscode(passcode: string): Promise<void> {
-    setIsSubmitting(true);
+    isSubmittingRef.current = true;
     const isAccepted = await onSubmit(passcode);
-    setIsSubmitting(false);
+    isSubmittingRef.current = false;
     setDigits('');
     if (isAccepted) return;
     haptics.play('error');
@@ -62,7 +68,7 @@ export function PasscodeEntry({
   }
 
   function changeDigits(nextDigits: string): void {
-    if (isSubmitting || nextDigits.length > MAX_PASSCODE_LENGTH) return;
+    if (isSubmittingRef.current || nextDigits.length > MAX_PASSCODE_LENGTH) return;
     haptics.play('selection');
     setDigits(nextDigits);
     if (nextDigits.length === digitCount) void submitPasscode(nextDigits);
@@ -92,8 +98,8 @@ export function PasscodeEntry({
         ) : null}
       </View>
       <Keypad
-        onDigit={(digit) => changeDigits(digits + digit)}
-        onDelete={() => changeDigits(digits.slice(0, -1))}
+        onDigit={(digit) => changeDigits(digitsRef.current + digit)}
+        onDelete={() => changeDigits(digitsRef.current.slice(0, -1))}
         action={keypadAction}
         isDisabled={isDisabled}
       />
