@@ -42,6 +42,8 @@ export const Text = memo(function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  // NativeWind can append the classes to the style array, so a cached array would grow with each render.
+  'use no memo';
   const colorStyles = useColorStyles();
   return (
     <NativeText
