@@ -24,16 +24,16 @@ function hasInputChanged(current: AppState, previous: AppState): boolean {
   );
 }
 
-/** Tells whether a delivered notification may now show too much, or clients were deleted or imported. */
+/** Tells whether a delivered notification may now show too much. */
 function requiresDismissal(current: AppState, previous: AppState): boolean {
   if (!selectHasLoaded(previous)) return false;
   const isDetailed = ({ dataset }: AppState): boolean => dataset.settings.notificationStyle === 'detailed';
   const addedClientCount = countRecords(current.dataset.clients) - countRecords(previous.dataset.clients);
+  const isDeletionOrBulkImport = addedClientCount < 0 || addedClientCount > 1;
   return (
     (current.isDiscreet && !previous.isDiscreet) ||
     (isDetailed(previous) && !isDetailed(current)) ||
-    addedClientCount < 0 ||
-    addedClientCount > 1
+    isDeletionOrBulkImport
   );
 }
 
