@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 
 import type { Client } from '@/lib/domain/records';
 
-import { List, type ListProps, type ListRef } from './ui/list';
+import { List, type ListProps, type ListRef, SHORT_DRAW_DISTANCE } from './ui/list';
 
 interface ClientListProps extends Pick<
   ListProps<Client>,
@@ -25,6 +25,7 @@ export function ClientList({ filterKey, ...listProps }: ClientListProps): ReactE
 
   return (
     <List
+      drawDistance={SHORT_DRAW_DISTANCE}
       ref={listRef}
       keyExtractor={getClientKey}
       keyboardShouldPersistTaps="handled"

@@ -47,7 +47,7 @@ export function EarningsScreen(): ReactElement {
       }
     >
       <EntryList
-        entries={entries}
+        month={month}
         header={<MonthSummaryCard month={month} entries={entries} onChangeMonth={changeMonth} />}
       />
     </Screen>

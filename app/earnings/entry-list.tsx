@@ -1,16 +1,16 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { memo, type ReactElement, useDeferredValue, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useDeferredValue, useRef } from 'react';
 import { View } from 'react-native';
 
 import { LIST_CONTENT_STYLE } from '@/components/screen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { List, type ListRef } from '@/components/ui/list';
+import { List, type ListRef, SHORT_DRAW_DISTANCE } from '@/components/ui/list';
 import { SectionLabel } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { useFormatter } from '@/hooks/use-app-store';
+import { useAppState, useFormatter } from '@/hooks/use-app-store';
 import { useOverlays } from '@/hooks/use-overlays';
-import { groupEntriesByDay } from '@/lib/domain/earnings';
+import { groupEntriesByDay, listMonthEntries } from '@/lib/domain/earnings';
 import type { EarningEntry } from '@/lib/domain/records';
 
 import { EntryRow } from './entry-row';
@@ -71,19 +71,21 @@ function EmptyMonth(): ReactElement {
 }
 
 interface EntryListProps {
-  entries: EarningEntry[];
+  month: string;
   header: ReactElement;
 }
 
 /** A month's entries by day, newest first. */
-export function EntryList({ entries, header }: EntryListProps): ReactElement {
+export function EntryList({ month, header }: EntryListProps): ReactElement {
   const listRef = useRef<ListRef<ListItem>>(null);
   // The header answers a month switch at once. The rows follow, and a further switch interrupts their render.
-  const deferredEntries = useDeferredValue(entries);
-  const items = useMemo(() => createListItems(deferredEntries), [deferredEntries]);
+  const deferredMonth = useDeferredValue(month);
+  const earnings = useAppState((state) => state.dataset.earnings);
+  const items = createListItems(listMonthEntries({ earnings }, deferredMonth));
   useScrollToTop(listRef);
   return (
     <List
+      drawDistance={SHORT_DRAW_DISTANCE}
       ref={listRef}
       data={items}
       renderItem={renderItem}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { NotificationPermissionNotice } from '@/components/notification-permission-notice';
 import { LIST_CONTENT_STYLE, Screen } from '@/components/screen';
 import { EmptyState } from '@/components/ui/empty-state';
-import { List } from '@/components/ui/list';
+import { List, SHORT_DRAW_DISTANCE } from '@/components/ui/list';
 import { SectionLabel } from '@/components/ui/section';
 import { useAppState, useFormatter, useToday } from '@/hooks/use-app-store';
 import { addDays, getDatePart } from '@/lib/domain/dates';
@@ -47,6 +47,7 @@ export function RemindersScreen(): ReactElement {
   return (
     <Screen title={t('reminders.title')} hasOwnList>
       <List
+        drawDistance={SHORT_DRAW_DISTANCE}
         data={items}
         renderItem={renderListItem}
         keyExtractor={(item) => (typeof item === 'string' ? item : getNotificationId(item))}

@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 
-/** In points beyond the screen. Below the default, because new data renders every drawn row again. */
-const DRAW_DISTANCE = 80;
+/** In points beyond the screen. Below the default, for a list whose rows are costly or often all replaced. */
+export const SHORT_DRAW_DISTANCE = 80;
 
 /** The first layout adds this many visible rows in each pass. At the default of 2, a screenful takes seven. */
 const FIRST_LAYOUT_OPTIONS = { initialDrawBatchSize: 16 };
@@ -20,7 +20,6 @@ export interface ListProps<Item> extends FlashListProps<Item> {
 export function List<Item>(props: ListProps<Item>): ReactElement {
   return (
     <FlashList
-      drawDistance={DRAW_DISTANCE}
       overrideProps={FIRST_LAYOUT_OPTIONS}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       {...props}
