@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -9,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import type { SheetParams } from '@/constants/routes';
-import { useAppStore, useFormatter, useToday } from '@/hooks/use-app-store';
+import { useAppStore, useFormatter } from '@/hooks/use-app-store';
 import { useCloseLayer } from '@/hooks/use-overlays';
 import { useResultReport } from '@/hooks/use-result-report';
 import { findRecord } from '@/lib/domain/collection';
@@ -25,6 +24,7 @@ import type { Occurrence } from '@/lib/domain/occurrences';
 import { deleteEntry, saveEntry } from '@/lib/store/earning-actions';
 
 import { EntryFormFields } from './entry-form-fields';
+import { useMonthNavigation } from './use-month-navigation';
 
 interface EntryFormProps {
   entryId?: string;
@@ -35,7 +35,6 @@ interface EntryFormProps {
 
 function EntryForm({ entryId, initialValues, occurrence }: EntryFormProps): ReactElement {
   const store = useAppStore();
-  const navigation = useNavigation();
   const { t, deviceLocale } = useFormatter();
   const close = useCloseLayer();
   const reportResult = useResultReport();
@@ -43,20 +42,14 @@ function EntryForm({ entryId, initialValues, occurrence }: EntryFormProps): Reac
     resolver: zodResolver(createEntryFormSchema(deviceLocale.decimalSeparator)),
     defaultValues: createEntryFields(initialValues, deviceLocale.decimalSeparator),
   });
-  const currentMonth = getMonth(useToday());
+  const showMonth = useMonthNavigation();
   const isNew = entryId === undefined;
 
   /** Resolves whether the entry was stored, and then shows its month on Earnings. */
   async function submitEntry(fields: EntryFields, { canUndo }: { canUndo: boolean }): Promise<boolean> {
     const result = await saveEntry(store, fields, entryId);
     if (!reportResult(result, { message: t('earnings.entry.saved'), canUndo })) return false;
-    const month = getMonth(fields.date);
-    // Without a month the tab follows the current one.
-    navigation.navigate(
-      'Tabs',
-      { screen: 'Earnings', params: { month: month === currentMonth ? undefined : month } },
-      { pop: true },
-    );
+    showMonth(getMonth(fields.date));
     return true;
   }
 
