@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useEffect, useRef, useState } from 'rea
 
 import { LIST_CONTENT_STYLE, Screen } from '@/components/screen';
 import { IconButton } from '@/components/ui/icon-button';
-import { List, type ListRef } from '@/components/ui/list';
+import { List, type ListRef, SHORT_DRAW_DISTANCE } from '@/components/ui/list';
 import type { TabParams } from '@/constants/routes';
 import { useFormatter, useToday } from '@/hooks/use-app-store';
 import { useOverlays } from '@/hooks/use-overlays';
@@ -72,6 +72,7 @@ export function CalendarScreen(): ReactElement {
       <List
         ref={listRef}
         data={items}
+        drawDistance={SHORT_DRAW_DISTANCE}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
