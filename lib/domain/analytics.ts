@@ -2,7 +2,7 @@ import type { EarningKind } from '@/constants/record-kinds';
 
 import type { Dataset } from './dataset';
 import { addMonths } from './dates';
-import { listMonthEntries, sortEntries, sumByKind } from './earnings';
+import { listMonthEntries, sortEntries } from './earnings';
 import { sumAmounts, toHundredths } from './money';
 import type { EarningEntry } from './records';
 
@@ -41,37 +41,53 @@ export interface Analytics {
   pendingEntries: EarningEntry[];
 }
 
-function sumByReference(entries: EarningEntry[], field: 'venueId' | 'clientId'): ReferenceTotal[] {
-  const totals = new Map<string | undefined, number>();
-  for (const entry of entries) {
-    totals.set(entry[field], (totals.get(entry[field]) ?? 0) + toHundredths(entry.amount));
-  }
+type TotalsById = Map<string | undefined, number>;
+
+function addAmount(totals: TotalsById, id: string | undefined, amount: number): void {
+  totals.set(id, (totals.get(id) ?? 0) + amount);
+}
+
+function listLargestFirst(totals: TotalsById): ReferenceTotal[] {
   return Array.from(totals, ([id, total]) => ({ id, total })).sort(
     (first, second) => second.total - first.total,
   );
 }
 
+/** A year can have thousands of entries, so every total comes from one pass over them. */
 export function calculateAnalytics(dataset: Pick<Dataset, 'earnings'>, period: AnalyticsPeriod): Analytics {
   const { endMonth, monthCount } = period;
-  const months = Array.from({ length: monthCount }, (_, index) =>
-    addMonths(endMonth, index + 1 - monthCount),
-  );
-  const entriesByMonth = months.map((month) => listMonthEntries(dataset, month));
-  const entries = entriesByMonth.flat();
-  const byKind = sumByKind(entries);
-  const pendingEntries = sortEntries(entries.filter((entry) => entry.payoutStatus === 'pending'));
+  const byMonth = Array.from({ length: monthCount }, (_, index) => ({
+    month: addMonths(endMonth, index + 1 - monthCount),
+    total: 0,
+  }));
+  const byKind = { sales: 0, tip: 0, commission: 0 };
+  const totalsByVenueId: TotalsById = new Map();
+  const totalsByClientId: TotalsById = new Map();
+  const pendingEntries: EarningEntry[] = [];
+  let entryCount = 0;
+
+  for (const monthTotal of byMonth) {
+    for (const entry of listMonthEntries(dataset, monthTotal.month)) {
+      const amount = toHundredths(entry.amount);
+      entryCount++;
+      monthTotal.total += amount;
+      byKind[entry.kind] += amount;
+      addAmount(totalsByVenueId, entry.venueId, amount);
+      if (entry.clientId !== undefined) addAmount(totalsByClientId, entry.clientId, amount);
+      if (entry.payoutStatus === 'pending') pendingEntries.push(entry);
+    }
+  }
+
   const pendingTotal = sumAmounts(pendingEntries);
   return {
-    entryCount: entries.length,
+    entryCount,
     total: byKind.sales + byKind.tip + byKind.commission,
-    byMonth: months.map((month, index) => ({ month, total: sumAmounts(entriesByMonth[index]) })),
+    byMonth,
     byKind,
-    byVenue: sumByReference(entries, 'venueId'),
-    topClients: sumByReference(entries, 'clientId')
-      .filter(({ id }) => id !== undefined)
-      .slice(0, TOP_CLIENT_COUNT),
+    byVenue: listLargestFirst(totalsByVenueId),
+    topClients: listLargestFirst(totalsByClientId).slice(0, TOP_CLIENT_COUNT),
     paidTotal: byKind.commission - pendingTotal,
     pendingTotal,
-    pendingEntries,
+    pendingEntries: sortEntries(pendingEntries),
   };
 }
