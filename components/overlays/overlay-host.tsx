@@ -4,6 +4,7 @@ import {
   memo,
   type ReactElement,
   type ReactNode,
+  useDeferredValue,
   useEffect,
   useState,
 } from 'react';
@@ -77,6 +78,8 @@ export function OverlayHost({ sheets, children }: OverlayHostProps): ReactElemen
   const [overlays] = useState(createOverlays);
   const { layers, toast } = useStore(overlays.state);
   const topLayer = findTopLayer(layers);
+  // A new toast fades in from nothing, so it renders after the change that it reports. An old one goes at once.
+  const isToastCurrent = useDeferredValue(toast) === toast;
   return (
     <OverlaysContext value={overlays}>
       <View aria-hidden={topLayer !== undefined} collapsable={false} className="flex-1">
@@ -85,7 +88,9 @@ export function OverlayHost({ sheets, children }: OverlayHostProps): ReactElemen
       {layers.map((layer) => (
         <LayerView key={layer.id} layer={layer} isTop={layer === topLayer} sheets={sheets} />
       ))}
-      {toast && <ToastView key={`toast-${toast.id}`} toast={toast} isAtTop={topLayer !== undefined} />}
+      {toast && isToastCurrent && (
+        <ToastView key={`toast-${toast.id}`} toast={toast} isAtTop={topLayer !== undefined} />
+      )}
     </OverlaysContext>
   );
 }
