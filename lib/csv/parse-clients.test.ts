@@ -32,6 +32,7 @@ it.each([
     '\ufeffname,birthday,drinks\r\n\rKenta Mori,1985-03-24,Highball;Sake\n',
   ],
   ['padded cells', ' name , birthday , drinks\n　Kenta Mori , 1985-03-24 , Highball ; Sake ;'],
+  ['a Markdown code fence', '```csv\nname,birthday,drinks\nKenta Mori,1985-03-24,Highball;Sake\n```\n'],
   ['a repeated header', 'name,birthday,drinks\nKenta Mori,1985-03-24,Highball;Sake\nname,birthday,drinks'],
 ])('reads a file with %s', (_description, text) => {
   expect(parseLines(text)).toEqual({

@@ -10,6 +10,8 @@ const HEADER_SEARCH_ROW_COUNT = 20;
 const HEADER_SEARCH_LENGTH = 20_000;
 /** Counts empty rows too, of which a spreadsheet can save a million below its content. */
 const MAX_PARSED_ROW_COUNT = 5 * MAX_CSV_ROW_COUNT;
+/** Closes a table that was copied from a chat or a Markdown note. */
+const CODE_FENCE = '```';
 const CONTENT_PATTERN = /[^\s,;"]/;
 
 export interface Row {
@@ -85,5 +87,6 @@ export function readClientTable(
   const brokenRow = [header, ...rows].find((row) => row.hasQuoteError);
   if (brokenRow) return { ok: false, error: { code: 'unclosedQuote', rowNumber: brokenRow.rowNumber } };
 
-  return { ok: true, header, rows: rows.filter((row) => !isRepeatedHeader(row, header)) };
+  const dataRows = rows.filter((row) => !isRepeatedHeader(row, header) && row.cells.join('') !== CODE_FENCE);
+  return { ok: true, header, rows: dataRows };
 }
