@@ -14,10 +14,12 @@ export const ContinuationRow = memo(function ContinuationRow(occurrence: Occurre
   const { t, formatTime, formatWeekday } = useFormatter();
   const { title } = useAppointmentText(occurrence.appointment);
   const isCancelled = occurrence.appointment.status === 'cancelled';
+  // A no-break space keeps `2:00 AM` on one line.
+  const formatUnbrokenTime = (at: string): string => formatTime(getTimePart(at)).replace(' ', '\u00a0');
   const times = t('calendar.continuation', {
     weekday: formatWeekday(getWeekday(occurrence.date), 'short'),
-    start: formatTime(getTimePart(occurrence.startAt)),
-    end: formatTime(getTimePart(occurrence.endAt)),
+    start: formatUnbrokenTime(occurrence.startAt),
+    end: formatUnbrokenTime(occurrence.endAt),
   });
   const statusSuffix = isCancelled ? `, ${t('calendar.statuses.cancelled')}` : '';
 

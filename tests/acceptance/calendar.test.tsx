@@ -4,7 +4,7 @@ import { toInstant } from '@/lib/domain/dates';
 
 import { buildAppointment, buildClient, buildVenue } from '../support/builders';
 import { buildSeries } from '../support/calendar-builders';
-import { renderApp, reopenApp } from '../support/render-app';
+import { createOnboardedServices, openApp, renderApp, reopenApp } from '../support/render-app';
 import { enterText, pressControl, pressControls } from '../support/user-actions';
 
 const EMPTY_MESSAGE = 'No appointments — tap + to add.';
@@ -34,6 +34,19 @@ describe('calendar', () => {
     expect(screen.getByRole('button', { name: 'Shift, 20:00–02:00, +1 day, 6 h' })).toBeVisible();
     await pressControl(matchDay('6 February'));
     expect(screen.getByRole('button', { name: 'Shift from Fri 20:00, until 02:00' })).toBeVisible();
+  });
+
+  it('joins each 12-hour time of a continued shift with a no-break space', async () => {
+    const services = await createOnboardedServices({ appointments: [buildAppointment()] });
+    services.localization.locale = { ...services.localization.locale, uses24HourClock: false };
+    await openApp(services);
+
+    await pressControl(matchDay('6 February'));
+
+    expect(screen.getByRole('button', { name: /^Shift from/ })).toHaveAccessibleName(
+      'Shift from Fri 8:00\u00a0PM, until 2:00\u00a0AM',
+      { normalizer: (text) => text },
+    );
   });
 
   it('repeats on the next four Mondays, and deletes only the chosen one', async () => {
